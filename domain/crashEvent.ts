@@ -1,5 +1,7 @@
 import type { AppInfo } from '@/types/Services';
 
+import { toTimestamp } from './timestamp';
+
 /**
  * A position in the JavaScript bundle; in Hermes bytecode, `column` is the bytecode offset. The
  * build's source map resolves it to a file and a function, so a frame needs no text.
@@ -27,7 +29,7 @@ const ALLOWED_ERROR_NAMES = [
   'URIError',
 ];
 
-/** Matches `at name (address at file:1:2)` from Hermes, and `at name (file:1:2)` or `at file:1:2`. */
+/** Matches `at name (address at file:1:2)`, `at name (file:1:2)` and `at file:1:2`. */
 const STACK_FRAME_PATTERN = /^ {4}at .+:(\d+):(\d+)\)?$/;
 
 /** Hermes's built-in JavaScript, whose positions are not in the bundle's source map. */
@@ -41,9 +43,7 @@ export function getErrorName(error: unknown): string {
 
 export function getStackFrames(error: unknown): StackFrame[] {
   // If the message was replaced, the end of the old one in `stack` is unknown.
-  if (!(error instanceof Error) || !error.stack?.includes(error.message)) {
-    return [];
-  }
+  if (!(error instanceof Error) || !error.stack?.includes(error.message)) return [];
   const headerLineCount = `${error.name}: ${error.message}`.split('\n').length;
   return error.stack
     .split('\n')
@@ -60,6 +60,6 @@ export function createCrashEvent(error: unknown, appInfo: AppInfo, nowMs: number
     stackFrames: getStackFrames(error),
     appVersion: appInfo.version,
     platform: appInfo.platform,
-    occurredAt: new Date(nowMs).toISOString(),
+    occurredAt: toTimestamp(nowMs),
   };
 }

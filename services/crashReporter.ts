@@ -28,9 +28,7 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
   let eventCountSinceFlushStart = 0;
 
   function record(error: unknown): void {
-    if (!isRecordingEnabled) {
-      return;
-    }
+    if (!isRecordingEnabled) return;
     try {
       const events = [...storage.readEvents(), createCrashEvent(error, appInfo, clock.getNowMs())];
       storage.writeEvents(takeLatestEvents(events, MAX_QUEUED_EVENT_COUNT));
@@ -41,9 +39,7 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
   }
 
   async function flush(): Promise<void> {
-    if (!sendEvents || isFlushing) {
-      return;
-    }
+    if (!sendEvents || isFlushing) return;
     isFlushing = true;
     eventCountSinceFlushStart = 0;
     try {
@@ -65,9 +61,7 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
 
   function setEnabled(isEnabled: boolean): void {
     isRecordingEnabled = isEnabled;
-    if (!isEnabled) {
-      clear();
-    }
+    if (!isEnabled) clear();
   }
 
   return { record, flush, clear, setEnabled };
