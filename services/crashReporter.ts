@@ -56,7 +56,8 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
   }
 
   function clear(): void {
-    storage.writeEvents([]);
+    // Runs at each launch while reports are disabled, so it must not fail on a full disk.
+    if (storage.readEvents().length > 0) storage.writeEvents([]);
   }
 
   function setEnabled(isEnabled: boolean): void {
