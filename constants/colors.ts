@@ -71,3 +71,4 @@ export const SCANNER_COLORS = {
 export const BRAND_COLORS = { primary: '#B8431A', highlight: '#FFC963', background: '#FFF5E1' };
 
 export const BACKDROP_COLOR = 'rgba(0, 0, 0, 0.5)';
+export const LIGHT_BACKDROP_COLOR = 'rgba(0, 0, 0, 0.15)';

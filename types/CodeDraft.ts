@@ -11,3 +11,5 @@ export type CodeDraft = {
   readonly guestName: string;
   readonly duration: Duration;
 };
+
+export type DraftChangeListener = (changedFields: Partial<CodeDraft>) => void;

@@ -1,3 +1,2 @@
-export type Progress = { readonly completedCount: number; readonly totalCount: number };
-
-export type ProgressListener = (progress: Progress) => void;
+/** `completedFraction` is above 0 and at most 1. */
+export type ProgressListener = (completedFraction: number) => void;
