@@ -1,0 +1,56 @@
+import { indexById } from '@/domain/recordChanges';
+import { readWifiNetworks, type PasswordEntry } from '@/services/storage/passwordStore';
+import type { Backup, RestoreSummary } from '@/types/Backup';
+import type { ProgressListener } from '@/types/Progress';
+import type { RecordChanges } from '@/types/Records';
+
+import type { TaskContext } from './queuedThunk';
+
+type RestorePlan = {
+  readonly changes: RecordChanges;
+  readonly passwords: readonly PasswordEntry[];
+  readonly summary: RestoreSummary;
+};
+
+/** Plans to add the missing records, and to repair unreadable passwords of unchanged records. */
+export async function planRestore(
+  { getState, services }: TaskContext,
+  backup: Backup,
+  onProgress?: ProgressListener,
+): Promise<RestorePlan> {
+  const { networks, codes } = getState().records;
+  const localById = indexById([...networks, ...codes]);
+
+  const addedCodes = backup.codes.filter(({ record }) => !localById.has(record.id));
+  const neededNetworkIds = new Set(addedCodes.map(({ record }) => record.networkId));
+  const addedNetworks = backup.networks.filter(
+    ({ record }) => neededNetworkIds.has(record.id) && !localById.has(record.id),
+  );
+
+  const unchangedEntries = [...backup.networks, ...backup.codes].filter(
+    ({ record, password }) =>
+      password !== null && localById.get(record.id)?.updatedAt === record.updatedAt,
+  );
+  const readableById = await readWifiNetworks(
+    services.secureStore,
+    unchangedEntries.map(({ record }) => record),
+    onProgress,
+  );
+  const repairedEntries = unchangedEntries.filter(({ record }) => !readableById.has(record.id));
+  const repairedCount = repairedEntries.filter(({ record }) => 'networkId' in record).length;
+
+  return {
+    changes: {
+      savedNetworks: addedNetworks.map(({ record }) => record),
+      addedCodes: addedCodes.map(({ record }) => ({ ...record, notificationId: null })),
+    },
+    passwords: [...addedNetworks, ...addedCodes, ...repairedEntries].map(
+      ({ record, password }) => ({ id: record.id, password }),
+    ),
+    summary: {
+      addedCount: addedCodes.length,
+      repairedCount,
+      skippedCount: backup.codes.length - addedCodes.length - repairedCount,
+    },
+  };
+}
