@@ -1,0 +1,17 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { TabBar } from '@/components/layout/TabBar';
+import { useCrashReportFlush } from '@/hooks/useCrashReportFlush';
+import { useReminders } from '@/hooks/useReminders';
+
+/** The tabs stay mounted below every other screen, so they also run the app-wide effects. */
+export default function TabsLayout(): ReactNode {
+  useReminders();
+  useCrashReportFlush();
+  return (
+    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+      <Tabs.Screen name="index" />
+    </Tabs>
+  );
+}

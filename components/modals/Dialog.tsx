@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { Modal } from 'react-native-paper';
+
+import { AppText } from '@/components/common/AppText';
+import { BACKDROP_COLOR } from '@/constants/colors';
+import { CARD_RADIUS, GAP, SCREEN_GUTTER } from '@/constants/spacing';
+import { useColors } from '@/context/AppearanceContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
+import { Overlay } from './Overlay';
+
+type DialogProps = {
+  title: string;
+  icon?: ReactNode;
+  /** Without it, the backdrop and Android's back button do nothing. */
+  onDismiss?: () => void;
+  children: ReactNode;
+};
+
+export function Dialog({ title, icon, onDismiss, children }: DialogProps): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const maxHeight = useWindowDimensions().height * 0.8;
+  useAnnouncement(title);
+  return (
+    <Overlay>
+      <Modal
+        visible
+        dismissable={onDismiss !== undefined}
+        onDismiss={onDismiss}
+        overlayAccessibilityLabel={t('common.dismiss')}
+        theme={{ colors: { backdrop: BACKDROP_COLOR } }}
+        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <ScrollView
+          role="dialog"
+          aria-label={title}
+          alwaysBounceVertical={false}
+          style={{ maxHeight }}
+          contentContainerStyle={styles.content}
+        >
+          {icon}
+          <AppText role="heading" size="heading" font="bold">
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+      </Modal>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { marginHorizontal: SCREEN_GUTTER, borderRadius: CARD_RADIUS },
+  content: { gap: GAP.medium, padding: 20 },
+});
