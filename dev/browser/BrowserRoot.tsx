@@ -1,5 +1,3 @@
-import './browser.css';
-
 import { AppRoot } from '@/AppRoot';
 import { Asset } from 'expo-asset';
 import { use, type ReactNode } from 'react';
@@ -7,6 +5,7 @@ import { TextInput } from 'react-native';
 import initSqlJs from 'sql.js';
 import sqlWasm from 'sql.js/dist/sql-wasm-browser.wasm';
 
+import { BROWSER_STYLES } from './browserStyles';
 import { createBrowserServices } from './createBrowserServices';
 import { loadPersistentDevice } from './deviceStorage';
 import { DevPanel } from './DevPanel';
@@ -23,6 +22,7 @@ export default function BrowserRoot(): ReactNode {
   const { device, services } = use(environment);
   return (
     <div className="dev-layout">
+      <style>{BROWSER_STYLES}</style>
       <main className="dev-phone">
         <AppRoot services={services} />
       </main>

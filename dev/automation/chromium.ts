@@ -1,0 +1,23 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+import { chromium, type Browser } from 'playwright-core';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Launches the headless browser that `CHROMIUM_PATH` names, or else the first one on `PATH`. */
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: process.env.CHROMIUM_PATH || findExecutable(),
+    // Without hinting, text has the same widths at every scale, as it does on a phone.
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+  });
+}
+
+function findExecutable(): string {
+  const executablePath = (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
+    .find((candidate) => existsSync(candidate));
+  if (executablePath) return executablePath;
+  throw new Error(`none of ${EXECUTABLE_NAMES.join(', ')} is on PATH, and CHROMIUM_PATH is unset`);
+}

@@ -1,0 +1,31 @@
+import type { Page } from 'playwright-core';
+
+import { waitForLaunch } from './appPage';
+
+type DataButtonLabel = 'Load sample data' | 'Generate 100' | 'Generate 10000';
+
+// The panel is hidden at phone width, so these functions never wait for it to be visible.
+
+/** Installs records and waits for the app to relaunch on History. */
+export async function loadRecords(page: Page, buttonLabel: DataButtonLabel): Promise<void> {
+  await Promise.all([
+    page.waitForEvent('load'),
+    page.locator('.dev-panel').getByText(buttonLabel, { exact: true }).dispatchEvent('click'),
+  ]);
+  await waitForLaunch(page);
+}
+
+/** Returns the file that `startExport` makes the app share, save or print. A printout is HTML. */
+export async function captureExportedFile(
+  page: Page,
+  startExport: () => Promise<void>,
+): Promise<Buffer> {
+  const links = page.locator('.dev-panel').getByLabel('Exported files').locator('a');
+  const fileIndex = await links.count();
+  await startExport();
+  const bytes = await links.nth(fileIndex).evaluate(async ({ href }: HTMLAnchorElement) => {
+    const response = await fetch(href);
+    return new Uint8Array(await response.arrayBuffer());
+  });
+  return Buffer.from(bytes);
+}
