@@ -1,6 +1,6 @@
 import {
   escapeHtml,
-  getFieldsLength,
+  estimateLineCount,
   renderFields,
   renderSymbolReference,
   type PrintItem,
@@ -16,29 +16,33 @@ const SHEET_WIDTH = COLUMN_COUNT * CARD_WIDTH;
 const SHEET_HEIGHT = ROW_COUNT * CARD_HEIGHT;
 const MARK_LENGTH = 4;
 const MARK_GAP = 1.5;
+const MARK_MARGIN = MARK_LENGTH + MARK_GAP;
+const CROSS_LENGTH = 3;
 
-/** Above these character counts, a card uses smaller type so that nothing is clipped. */
-const LONG_NAME_LENGTH = 16;
-const LONG_FIELDS_LENGTH = 70;
+/** Above these counts, a card uses smaller type so that nothing is clipped. */
+const MAX_NAME_CHARACTER_COUNT = 15;
+const MAX_FIELD_LINE_COUNT = 8;
+const FIELD_CHARACTERS_PER_LINE = 20;
 
 export const CARD_STYLES = `
   .sheet { position: relative; display: grid; width: ${SHEET_WIDTH}mm; height: ${SHEET_HEIGHT}mm;
     grid-template: repeat(${ROW_COUNT}, ${CARD_HEIGHT}mm) / repeat(${COLUMN_COUNT}, ${CARD_WIDTH}mm); }
-  .crop-marks { position: absolute; width: 100%; height: 100%; overflow: visible;
+  .crop-marks { position: absolute; top: ${-MARK_MARGIN}mm; left: ${-MARK_MARGIN}mm;
     stroke: black; stroke-width: 0.15; }
   .card { display: flex; flex-direction: column; padding: 4mm 5.5mm; }
-  .card header { display: flex; align-items: center; gap: 1.5mm; padding-bottom: 1mm;
+  .card header { display: flex; align-items: center; padding-bottom: 1mm;
     border-bottom: 0.3mm solid var(--accent); }
-  .card h2 { flex: 1; font-size: 16pt; line-height: 1.1; }
+  .card h2 { flex: 1; font-size: 16pt; line-height: 1.05; }
   .card h2.compact { font-size: 10pt; }
-  .card .logo { flex: none; width: 9mm; height: 9mm; margin: 0 -2mm -1mm -1.5mm; }
+  .card .logo { flex: none; width: 9mm; height: 9mm; margin: 0 -2mm -1mm 0; }
   .card p { font-size: 8pt; color: var(--muted); }
-  .card header p { max-width: 23mm; text-align: right; }
+  .card header p { max-width: 22mm; margin-left: 2mm; text-align: right; text-wrap: balance; }
   .card main { flex: 1; display: flex; align-items: center; }
-  .card dl { flex: 1; display: grid; gap: 1.3mm; font-size: 9.5pt; }
-  .card .compact dl { gap: 0.6mm; font-size: 7.5pt; line-height: 1.12; }
+  .card dl { flex: 1; display: grid; grid-gap: 1.5mm; font-size: 9.5pt; }
+  .card .compact dl { grid-gap: 0.8mm; font-size: 7.5pt; line-height: 1.12; }
   .card dt { font-size: 0.82em; }
-  .card .qr { flex: none; width: 40mm; height: 40mm; margin-right: -2.5mm; }
+  .card .expiry dd { text-wrap: balance; }
+  .card .qr { flex: none; width: 40mm; height: 40mm; margin-right: -3.5mm; }
 `;
 
 /** A single item fills a whole page; several items get one card each. */
@@ -58,8 +62,9 @@ export function renderCardSheets(items: readonly PrintItem[]): string[] {
 }
 
 function renderCard({ text, qrSvg }: PrintItem): string {
-  const nameClass = text.guestName.length > LONG_NAME_LENGTH ? 'compact' : '';
-  const fieldsClass = getFieldsLength(text.fields) > LONG_FIELDS_LENGTH ? 'compact' : '';
+  const nameClass = text.guestName.length > MAX_NAME_CHARACTER_COUNT ? 'compact' : '';
+  const lineCount = estimateLineCount(text.fields, FIELD_CHARACTERS_PER_LINE);
+  const fieldsClass = lineCount > MAX_FIELD_LINE_COUNT ? 'compact' : '';
   return `<article class="card">
     <header>
       <h2 class="${nameClass}">${escapeHtml(text.guestName)}</h2>
@@ -71,7 +76,7 @@ function renderCard({ text, qrSvg }: PrintItem): string {
   </article>`;
 }
 
-/** Draws both ends of each cutting line outside the sheet. */
+/** Draws both ends of each cutting line outside the sheet, and a cross where four cards meet. */
 function renderCropMarks(): string {
   let path = '';
   for (let x = 0; x <= SHEET_WIDTH; x += CARD_WIDTH) {
@@ -80,5 +85,12 @@ function renderCropMarks(): string {
   for (let y = 0; y <= SHEET_HEIGHT; y += CARD_HEIGHT) {
     path += `M${-MARK_GAP} ${y}h${-MARK_LENGTH}M${SHEET_WIDTH + MARK_GAP} ${y}h${MARK_LENGTH}`;
   }
-  return `<svg class="crop-marks" viewBox="0 0 ${SHEET_WIDTH} ${SHEET_HEIGHT}"><path d="${path}"/></svg>`;
+  for (let y = CARD_HEIGHT; y < SHEET_HEIGHT; y += CARD_HEIGHT) {
+    path += `M${CARD_WIDTH - CROSS_LENGTH / 2} ${y}h${CROSS_LENGTH}`;
+    path += `M${CARD_WIDTH} ${y - CROSS_LENGTH / 2}v${CROSS_LENGTH}`;
+  }
+  const width = SHEET_WIDTH + 2 * MARK_MARGIN;
+  const height = SHEET_HEIGHT + 2 * MARK_MARGIN;
+  return `<svg class="crop-marks" width="${width}mm" height="${height}mm"
+    viewBox="${-MARK_MARGIN} ${-MARK_MARGIN} ${width} ${height}"><path d="${path}"/></svg>`;
 }

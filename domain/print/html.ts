@@ -20,6 +20,10 @@ export function renderSymbolReference(symbolId: string, className: string): stri
   return `<svg class="${className}"><use href="#${symbolId}"/></svg>`;
 }
 
-export function getFieldsLength(fields: readonly CardField[]): number {
-  return fields.reduce((length, { value }) => length + value.length, 0);
+/** Counts one line for each label, plus the lines that its value wraps to. */
+export function estimateLineCount(fields: readonly CardField[], charactersPerLine: number): number {
+  return fields.reduce(
+    (count, { value }) => count + 1 + Math.ceil(value.length / charactersPerLine),
+    0,
+  );
 }

@@ -65,13 +65,14 @@ function renderPageStyles(paperSize: PaperSize): string {
     @page { size: ${width}pt ${height}pt; margin: 0; }
     * { box-sizing: border-box; min-width: 0; margin: 0; padding: 0; }
     body { --accent: ${BRAND_COLORS.primary}; --muted: ${COLORS.light.textMuted};
+      --divider: ${COLORS.light.buttonBackground};
       font-family: Sans, sans-serif; line-height: 1.2; color: black;
       -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
     .symbols { position: absolute; width: 0; height: 0; }
     .page { position: relative; display: flex; align-items: center; justify-content: center;
       width: ${width}pt; height: ${height - 2}pt; overflow: hidden; }
     .page + .page { page-break-before: always; }
-    h2, dd { font-weight: bold; white-space: pre-wrap; overflow-wrap: anywhere; }
+    h2, dd { font-weight: bold; white-space: pre-wrap; overflow-wrap: break-word; }
     dt { color: var(--muted); }
     .password dd { font-family: Mono, monospace; word-break: break-all; }`;
 }
