@@ -1,6 +1,6 @@
 import type { Page } from 'playwright-core';
 
-import { waitForLaunch } from './appPage';
+import { pressControl, waitForLaunch } from './appPage';
 
 type DataButtonLabel = 'Load sample data' | 'Generate 100' | 'Generate 10000';
 
@@ -15,14 +15,11 @@ export async function loadRecords(page: Page, buttonLabel: DataButtonLabel): Pro
   await waitForLaunch(page);
 }
 
-/** Returns the file that `startExport` makes the app share, save or print. A printout is HTML. */
-export async function captureExportedFile(
-  page: Page,
-  startExport: () => Promise<void>,
-): Promise<Buffer> {
+/** Presses a button of the app and returns the file it shares, saves or prints. A printout is HTML. */
+export async function exportFile(page: Page, buttonName: string): Promise<Buffer> {
   const links = page.locator('.dev-panel').getByLabel('Exported files').locator('a');
   const fileIndex = await links.count();
-  await startExport();
+  await pressControl(page, 'button', buttonName);
   const bytes = await links.nth(fileIndex).evaluate(async ({ href }: HTMLAnchorElement) => {
     const response = await fetch(href);
     return new Uint8Array(await response.arrayBuffer());
