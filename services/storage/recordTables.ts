@@ -85,8 +85,16 @@ async function upsertRows<Value>(
     `INSERT INTO ${name} (${columns.join()})
      SELECT ${selections.join()} FROM json_each(?) WHERE true
      ON CONFLICT (id) DO UPDATE SET ${assignments.join()}`,
-    [JSON.stringify(values)],
+    [JSON.stringify(values, replaceLoneSurrogates)],
   );
+}
+
+/**
+ * SQLite stores half an emoji as invalid UTF-8, which reads back as three characters. The text can
+ * then exceed its length limit, and Restore would refuse every backup that contains it.
+ */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? value.replace(/[\ud800-\udfff]/gu, '\ufffd') : value;
 }
 
 async function deleteRows<Value>(
