@@ -66,7 +66,9 @@ async function commitCredentialEdit(
   };
 
   try {
-    await writePasswords(secureStore, newPasswords);
+    // An existing network's password is rewritten too, so that a secure store that refuses writes
+    // fails the edit before the code's password is deleted.
+    await writePasswords(secureStore, [{ id: network.id, password: credentials.password }]);
     const hasNewPassword =
       newVersion.password !== null && newVersion.password !== oldVersion.password;
     if (hasNewPassword) await replaceVersion(context, code.id, oldVersion, newVersion);
