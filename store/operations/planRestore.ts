@@ -9,6 +9,8 @@ import type { TaskContext } from './queuedThunk';
 type RestorePlan = {
   readonly changes: RecordChanges;
   readonly passwords: readonly PasswordEntry[];
+  /** The added records that need a password and have none in the backup. */
+  readonly unavailableIds: readonly string[];
   readonly summary: RestoreSummary;
 };
 
@@ -47,6 +49,9 @@ export async function planRestore(
     passwords: [...addedNetworks, ...addedCodes, ...repairedEntries].map(
       ({ record, password }) => ({ id: record.id, password }),
     ),
+    unavailableIds: [...addedNetworks, ...addedCodes]
+      .filter(({ record, password }) => record.security !== 'nopass' && password === null)
+      .map(({ record }) => record.id),
     summary: {
       addedCount: addedCodes.length,
       repairedCount,

@@ -3,6 +3,7 @@ import { decodeBackup } from '@/domain/backup/backupContent';
 import { BACKUP_HEADER, getSealedContent, validateBackupHeader } from '@/domain/backup/backupFile';
 import { parseRecoveryKey } from '@/domain/backup/recoveryKey';
 import { getCodeStatus } from '@/domain/codeStatus';
+import { deletePasswords } from '@/services/storage/passwordStore';
 import type { Backup, BackupErrorCode, RestoreSummary } from '@/types/Backup';
 import type { ProgressListener } from '@/types/Progress';
 
@@ -63,7 +64,9 @@ export function restoreBackup(
   onProgress?: ProgressListener,
 ): AppThunk<RestoreSummary> {
   return createMutation(async (context) => {
-    const { changes, passwords, summary } = await planRestore(context, backup);
+    const { changes, passwords, unavailableIds, summary } = await planRestore(context, backup);
+    // A failed deletion can have left another version's password under one of these ids.
+    await deletePasswords(context.services.secureStore, unavailableIds);
     await commitWithPasswords(context, changes, passwords, onProgress);
 
     const nowMs = context.services.clock.getNowMs();
