@@ -44,9 +44,9 @@ export function findDuplicateCode(credentials: Credentials): AppThunk<WifiCode |
     const networkIds = new Set<string>();
     for (const network of selectNetworks(getState())) {
       if (!hasSameSsidAndSecurity(network, credentials)) continue;
-      const isMatch =
-        (await readWifiNetwork(secureStore, network))?.password === credentials.password;
-      if (isMatch || hasPasswordChanged(network)) networkIds.add(network.id);
+      const wifiNetwork = await readWifiNetwork(secureStore, network);
+      const canMatch = wifiNetwork === null || wifiNetwork.password === credentials.password;
+      if (canMatch || hasPasswordChanged(network)) networkIds.add(network.id);
     }
 
     const nowMs = clock.getNowMs();
