@@ -1,6 +1,7 @@
 import { NewerSchemaError, openDatabase } from '@/services/storage/openDatabase';
 import { readRecords } from '@/services/storage/recordTables';
 import { readSettings } from '@/services/storage/settingsTable';
+import type { Settings } from '@/types/Settings';
 
 import type { AppThunk } from '..';
 import { createMutation } from './createMutation';
@@ -14,15 +15,17 @@ import { setStartupStatus } from '../reducers/startupSlice';
 export function loadApp(): AppThunk {
   return createMutation(async (context) => {
     const { dispatch, services } = context;
+    let savedSettings: Partial<Settings> = {};
     try {
       await openDatabase(services.database);
-      await applySettings(context, await readSettings(services.database));
+      savedSettings = await readSettings(services.database);
+      await applySettings(context, savedSettings);
       dispatch(setRecords(await readRecords(services.database)));
       dispatch(setStartupStatus('ready'));
       void dispatch(deleteStaleData());
     } catch (error) {
       services.crashReporter.record(error);
-      await applySettings(context, {});
+      await applySettings(context, savedSettings);
       dispatch(setStartupStatus(error instanceof NewerSchemaError ? 'newer-schema' : 'failed'));
     }
   });
