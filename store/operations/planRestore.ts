@@ -1,3 +1,4 @@
+import { findMissingEntries } from '@/domain/backup/missingEntries';
 import { indexById } from '@/domain/recordChanges';
 import { readWifiNetworks, type PasswordEntry } from '@/services/storage/passwordStore';
 import type { Backup, RestoreSummary } from '@/types/Backup';
@@ -23,10 +24,10 @@ export async function planRestore(
   const { networks, codes } = getState().records;
   const localById = indexById([...networks, ...codes]);
 
-  const addedCodes = backup.codes.filter(({ record }) => !localById.has(record.id));
-  const neededNetworkIds = new Set(addedCodes.map(({ record }) => record.networkId));
-  const addedNetworks = backup.networks.filter(
-    ({ record }) => neededNetworkIds.has(record.id) && !localById.has(record.id),
+  const { codes: addedCodes, networks: addedNetworks } = findMissingEntries(
+    backup,
+    localById,
+    services.cryptography.createId,
   );
 
   const unchangedEntries = [...backup.networks, ...backup.codes].filter(

@@ -9,7 +9,7 @@ let app, codeId;
 
 beforeEach(async () => {
   app = await launchApp();
-  codeId = await saveCode(app, { ...LOFT, guestName: 'Ana Lopez' });
+  codeId = await saveCode(app, { ...LOFT, guestName: 'Attic Suite' });
 });
 
 test('writes one file, named after the local time', async () => {
@@ -23,7 +23,7 @@ test('writes one file, named after the local time', async () => {
 test('writes no plain text', async () => {
   const file = await createBackupFile(app);
 
-  expect(Buffer.from(file).toString('latin1')).not.toMatch(/loft-password|Ana Lopez|"ssid"/);
+  expect(Buffer.from(file).toString('latin1')).not.toMatch(/loft-password|Attic Suite|"ssid"/);
 });
 
 test('counts a code without its password as unreadable, but not an open one', async () => {

@@ -11,7 +11,7 @@ let app, passId;
 
 beforeEach(async () => {
   app = await launchApp();
-  passId = await saveCode(app, { ...LOFT, guestName: 'Ana', duration: toDuration(30) });
+  passId = await saveCode(app, { ...LOFT, guestName: 'Attic', duration: toDuration(30) });
 });
 
 describe('extendCode', () => {
@@ -62,11 +62,11 @@ describe('revokeCode', () => {
 
 describe('deleteCodes', () => {
   test('deletes the row and password of only the given code', async () => {
-    await saveCode(app, { ...LOFT, guestName: 'Ben' });
+    await saveCode(app, { ...LOFT, guestName: 'Barn' });
 
     await app.dispatch(deleteCodes([passId]));
 
-    expect(readStoredRecords(app.device, 'codes')).toMatchObject([{ ...LOFT, guestName: 'Ben' }]);
+    expect(readStoredRecords(app.device, 'codes')).toMatchObject([{ ...LOFT, guestName: 'Barn' }]);
     expect(getStoredPassword(app.device, passId)).toBeNull();
   });
 

@@ -20,7 +20,7 @@ describe('saveDraft', () => {
       ...LOFT,
       hidden: true,
       label: 'Upstairs',
-      guestName: 'Ana',
+      guestName: 'Attic',
       duration: toDuration(30),
     });
 
@@ -32,7 +32,7 @@ describe('saveDraft', () => {
       security: 'WPA',
       hidden: true,
       label: 'Upstairs',
-      guestName: 'Ana',
+      guestName: 'Attic',
       source: 'created',
       createdAt: '2027-01-10T10:00:00.000Z',
       updatedAt: '2027-01-10T10:00:00.000Z',
@@ -52,9 +52,9 @@ describe('saveDraft', () => {
   });
 
   test('trims the label and guest name, and stores an empty one as null', async () => {
-    const codeId = await saveCode(app, { ...LOFT, label: '  ', guestName: ' Ana ' });
+    const codeId = await saveCode(app, { ...LOFT, label: '  ', guestName: ' Attic ' });
 
-    expect(app.getCode(codeId)).toMatchObject({ label: null, guestName: 'Ana' });
+    expect(app.getCode(codeId)).toMatchObject({ label: null, guestName: 'Attic' });
   });
 
   test('discards a password typed for an open network', async () => {
@@ -64,7 +64,7 @@ describe('saveDraft', () => {
   });
 
   test('clears the draft', async () => {
-    await saveCode(app, { ...LOFT, guestName: 'Ana' });
+    await saveCode(app, { ...LOFT, guestName: 'Attic' });
 
     expect(selectDraft(app.getState())).toMatchObject({ ssid: '', password: '', guestName: '' });
   });
@@ -85,9 +85,9 @@ describe('saveDraft', () => {
 
 describe('saveGuestList', () => {
   test('saves one pass for each name, with the same expiry', async () => {
-    await saveGuests(app, ['Ana', 'Ana'], { ...LOFT, duration: toDuration(120) });
+    await saveGuests(app, ['Attic', 'Attic'], { ...LOFT, duration: toDuration(120) });
 
-    const expectedPass = { ...LOFT, guestName: 'Ana', expiresAt: '2027-01-10T12:00:00.000Z' };
+    const expectedPass = { ...LOFT, guestName: 'Attic', expiresAt: '2027-01-10T12:00:00.000Z' };
     expect(readStoredRecords(app.device, 'codes')).toMatchObject([expectedPass, expectedPass]);
   });
 
@@ -96,10 +96,10 @@ describe('saveGuestList', () => {
     await saveCode(app, { ...LOFT, guestName: 'Earlier' });
     advanceClock(app.device, 1);
 
-    await saveGuests(app, ['Cal', 'Ana', 'Ben'], LOFT);
+    await saveGuests(app, ['Cellar', 'Attic', 'Barn'], LOFT);
 
-    expect(listGuestNames(app)).toEqual(['Cal', 'Ana', 'Ben', 'Earlier']);
-    expect(listGuestNames(await relaunchApp(app))).toEqual(['Cal', 'Ana', 'Ben', 'Earlier']);
+    expect(listGuestNames(app)).toEqual(['Cellar', 'Attic', 'Barn', 'Earlier']);
+    expect(listGuestNames(await relaunchApp(app))).toEqual(['Cellar', 'Attic', 'Barn', 'Earlier']);
   });
 });
 

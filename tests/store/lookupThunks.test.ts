@@ -98,7 +98,7 @@ describe('findDuplicateCode', () => {
   });
 
   test("excludes all of a network's codes with one read", async () => {
-    await saveGuests(app, ['Ana', 'Ben'], LOFT);
+    await saveGuests(app, ['Attic', 'Barn'], LOFT);
     const getItem = jest.spyOn(app.services.secureStore, 'getItem');
 
     await findDuplicateId({ ...LOFT, password: 'other-password' });

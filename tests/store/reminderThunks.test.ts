@@ -10,7 +10,7 @@ import { LOFT } from '../support/store/networks';
 import { createApp, launchApp, relaunchApp } from '../support/store/testApp';
 import { advanceClock } from '../support/store/testDevice';
 
-const ANA_REMINDER = '2027-01-10T10:30:00.000Z Guest pass for Ana has expired';
+const ANA_REMINDER = '2027-01-10T10:30:00.000Z Guest pass for Attic has expired';
 
 let app;
 
@@ -26,13 +26,13 @@ describe('the reminder of one pass', () => {
   let passId;
 
   beforeEach(async () => {
-    passId = await savePass('Ana', 30);
+    passId = await savePass('Attic', 30);
   });
 
   test("is scheduled at the expiry, under the pass's notificationId", () => {
     expect(app.device.scheduledNotifications.get(app.getCode(passId).notificationId)).toMatchObject(
       {
-        title: 'Guest pass for Ana has expired',
+        title: 'Guest pass for Attic has expired',
         triggerAtMs: Date.parse('2027-01-10T10:30:00Z'),
         codeId: passId,
       },
@@ -62,15 +62,15 @@ describe('the reminder of one pass', () => {
     await app.dispatch(extendCode(passId, toDuration(120)));
 
     expect(listReminders(app.device)).toEqual([
-      '2027-01-10T12:30:00.000Z Guest pass for Ana has expired',
+      '2027-01-10T12:30:00.000Z Guest pass for Attic has expired',
     ]);
   });
 
   test('follows an edited guest name', async () => {
-    await saveEdit(app, passId, { guestName: 'Ben' });
+    await saveEdit(app, passId, { guestName: 'Barn' });
 
     expect(listReminders(app.device)).toEqual([
-      '2027-01-10T10:30:00.000Z Guest pass for Ben has expired',
+      '2027-01-10T10:30:00.000Z Guest pass for Barn has expired',
     ]);
   });
 
@@ -78,7 +78,7 @@ describe('the reminder of one pass', () => {
     await app.dispatch(changeSetting('language', 'de'));
 
     expect(listReminders(app.device)).toEqual([
-      '2027-01-10T10:30:00.000Z Der Gastpass für Ana ist abgelaufen',
+      '2027-01-10T10:30:00.000Z Der Gastpass für Attic ist abgelaufen',
     ]);
   });
 
@@ -119,7 +119,10 @@ describe('the reminder of a guest list', () => {
   let passIds;
 
   beforeEach(async () => {
-    passIds = await saveGuests(app, ['Ana', 'Ben', 'Cal'], { ...LOFT, duration: toDuration(30) });
+    passIds = await saveGuests(app, ['Attic', 'Barn', 'Cellar'], {
+      ...LOFT,
+      duration: toDuration(30),
+    });
   });
 
   test('covers all its passes', () => {
@@ -133,7 +136,7 @@ describe('the reminder of a guest list', () => {
 
     expect(listReminders(app.device)).toEqual([
       '2027-01-10T10:30:00.000Z 2 guest passes have expired',
-      '2027-01-10T11:00:00.000Z Guest pass for Ben has expired',
+      '2027-01-10T11:00:00.000Z Guest pass for Barn has expired',
     ]);
   });
 
@@ -176,7 +179,7 @@ describe('the notification permission', () => {
   });
 
   test('is requested for the first timed pass, which then gets its reminder', async () => {
-    await savePass('Ana', 30);
+    await savePass('Attic', 30);
 
     expect(requestPermission).toHaveBeenCalledTimes(1);
     expect(listReminders(app.device)).toEqual([ANA_REMINDER]);
@@ -191,7 +194,7 @@ describe('the notification permission', () => {
   test('is not requested while reminders are off', async () => {
     await app.dispatch(changeSetting('expiryReminders', false));
 
-    await savePass('Ana', 30);
+    await savePass('Attic', 30);
 
     expect(requestPermission).not.toHaveBeenCalled();
   });
@@ -199,7 +202,7 @@ describe('the notification permission', () => {
   test('leaves a pass without a reminder if denied', async () => {
     app.device.permissions.notifications = 'denied';
 
-    const passId = await savePass('Ana', 30);
+    const passId = await savePass('Attic', 30);
 
     expect(app.getCode(passId).notificationId).toBeNull();
     expect(listReminders(app.device)).toEqual([]);
@@ -213,16 +216,16 @@ describe('a notification failure', () => {
       app.device.permissions.notifications = 'undetermined';
       failMethod(app.services.notifications, methodName);
 
-      await savePass('Ana', 30);
+      await savePass('Attic', 30);
 
       expect(readStoredRecords(app.device, 'codes')).toMatchObject([
-        { guestName: 'Ana', notificationId: null },
+        { guestName: 'Attic', notificationId: null },
       ]);
     },
   );
 
   test('in cancel does not fail a revocation, and the next sync cancels the reminder', async () => {
-    const passId = await savePass('Ana', 30);
+    const passId = await savePass('Attic', 30);
     const cancel = failMethod(app.services.notifications, 'cancel');
     await app.dispatch(revokeCode(passId));
     cancel.mockRestore();

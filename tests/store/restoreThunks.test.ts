@@ -33,7 +33,7 @@ let app, file, loftId, cabinId;
 
 beforeEach(async () => {
   app = await launchApp();
-  loftId = await saveCode(app, { ...LOFT, guestName: 'Ana', duration: toDuration(30) });
+  loftId = await saveCode(app, { ...LOFT, guestName: 'Attic', duration: toDuration(30) });
   cabinId = await saveCode(app, CABIN);
   await saveCode(app, LOBBY);
   file = await createBackupFile(app);
@@ -195,6 +195,18 @@ describe('restoreBackup', () => {
     expect((await app.dispatch(readCodeNetwork(loftId))).isOutdated).toBe(true);
   });
 
+  test('does not offer an older password to a code from a backup with a newer one', async () => {
+    const newApp = await launchApp();
+    newApp.device.createdIdCount = 100;
+    await restoreBackupFile(newApp, file);
+    await changeRouterPassword(app, loftId, 'new-password');
+    const codeId = await saveCode(app, { ...LOFT, password: 'new-password' });
+
+    await restoreBackupFile(newApp, await createBackupFile(app));
+
+    expect(getStoredPassword(newApp.device, newApp.getCode(codeId).networkId)).toBe('new-password');
+  });
+
   test('does not pair a code that has no password with an orphan under its id', async () => {
     losePassword(app.device, loftId);
     const fileWithoutPassword = await createBackupFile(app);
@@ -215,7 +227,7 @@ describe('restoreBackup', () => {
     await restoreBackupFile(newApp, file);
 
     expect(listReminders(newApp.device)).toEqual([
-      '2027-01-10T10:30:00.000Z Guest pass for Ana has expired',
+      '2027-01-10T10:30:00.000Z Guest pass for Attic has expired',
     ]);
   });
 });
