@@ -5,8 +5,8 @@ import type { FakeDevice } from './fakeDevice';
 /** Real SQLite, compiled to WebAssembly, with its file in memory. */
 export function createFakeDatabase(device: FakeDevice): Database {
   return {
-    // `export` closes and reopens the connection, which discards an open transaction.
-    open: async () => void device.sqlite.export(),
+    // A new connection has no open transaction. SAVEPOINT lets ROLLBACK succeed if there was none.
+    open: async () => void device.sqlite.exec('SAVEPOINT reopen; ROLLBACK'),
     executeScript: async (sql) => void device.sqlite.exec(sql),
     runStatement: async (sql, parameters) => void device.sqlite.run(sql, [...parameters]),
     async selectRows<Row>(sql: string) {

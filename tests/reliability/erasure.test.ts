@@ -13,7 +13,7 @@ import { launchApp, relaunchApp } from '../support/store/testApp';
 const SSID = 'Harbor Loft';
 const PASSWORD = 'blue-anchor-27';
 const LABEL = 'Terrasse côté mer';
-const GUEST_NAME = 'Zoë Müller';
+const GUEST_NAME = 'Gästehaus Süd';
 const NETWORK_NAME = 'Beach house';
 const PRIVATE_VALUES = [SSID, PASSWORD, LABEL, GUEST_NAME, NETWORK_NAME];
 const DRAFT = { ssid: SSID, password: PASSWORD, label: LABEL, guestName: GUEST_NAME };

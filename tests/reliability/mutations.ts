@@ -21,8 +21,8 @@ const STUDIO = { ssid: 'Studio', security: 'WPA', password: 'studio-password' };
 let scenarioTemplate;
 
 /**
- * Returns the state in which every mutation starts. Eve's password is lost, and `backup` has that
- * password and the deleted codes of Fay and Gus.
+ * Returns the state in which every mutation starts. Entry's password is lost, and `backup` has that
+ * password and the deleted codes of Foyer and Garage.
  */
 export async function createScenario() {
   scenarioTemplate ??= await buildScenarioTemplate();
@@ -33,17 +33,17 @@ export async function createScenario() {
 async function buildScenarioTemplate() {
   const app = await launchApp();
   const ids = {
-    ana: await saveCode(app, { ...LOFT, guestName: 'Ana', duration: toDuration(30) }),
-    ben: await saveCode(app, { ...LOFT, guestName: 'Ben' }),
-    cal: await saveCode(app, { ...CABIN, guestName: 'Cal', duration: toDuration(120) }),
-    dee: await saveCode(app, { ...LOBBY, guestName: 'Dee' }),
-    eve: await saveCode(app, { ...LOFT, guestName: 'Eve' }),
-    fay: await saveCode(app, { ...LOFT, guestName: 'Fay' }),
-    gus: await saveCode(app, { ...STUDIO, guestName: 'Gus', duration: toDuration(30) }),
+    attic: await saveCode(app, { ...LOFT, guestName: 'Attic', duration: toDuration(30) }),
+    barn: await saveCode(app, { ...LOFT, guestName: 'Barn' }),
+    cellar: await saveCode(app, { ...CABIN, guestName: 'Cellar', duration: toDuration(120) }),
+    deck: await saveCode(app, { ...LOBBY, guestName: 'Deck' }),
+    entry: await saveCode(app, { ...LOFT, guestName: 'Entry' }),
+    foyer: await saveCode(app, { ...LOFT, guestName: 'Foyer' }),
+    garage: await saveCode(app, { ...STUDIO, guestName: 'Garage', duration: toDuration(30) }),
   };
   const { backup } = await app.dispatch(openBackup(await createBackupFile(app), RECOVERY_KEY));
-  await app.dispatch(deleteCodes([ids.fay, ids.gus]));
-  losePassword(app.device, ids.eve);
+  await app.dispatch(deleteCodes([ids.foyer, ids.garage]));
+  losePassword(app.device, ids.entry);
   return { device: app.device, ids, backup };
 }
 
@@ -64,73 +64,73 @@ export const MUTATIONS = [
   {
     name: 'create on a new network',
     runMutation: ({ app }) =>
-      saveCode(app, { ...STUDIO, guestName: 'Hal', duration: toDuration(30) }),
-    expectedChanges: { Hal: { ...STUDIO, expiresAt: '2027-01-10T10:30:00.000Z' } },
+      saveCode(app, { ...STUDIO, guestName: 'Hall', duration: toDuration(30) }),
+    expectedChanges: { Hall: { ...STUDIO, expiresAt: '2027-01-10T10:30:00.000Z' } },
   },
   {
     name: 'create on a saved network',
-    runMutation: ({ app }) => saveCode(app, { ...LOFT, guestName: 'Hal' }),
-    expectedChanges: { Hal: LOFT },
+    runMutation: ({ app }) => saveCode(app, { ...LOFT, guestName: 'Hall' }),
+    expectedChanges: { Hall: LOFT },
   },
   {
     name: 'batch create',
     runMutation: ({ app }) =>
-      saveGuests(app, ['Hal', 'Ida', 'Jon'], { ...STUDIO, duration: toDuration(30) }),
-    expectedChanges: { Hal: STUDIO, Ida: STUDIO, Jon: STUDIO },
+      saveGuests(app, ['Hall', 'Inn', 'Jetty'], { ...STUDIO, duration: toDuration(30) }),
+    expectedChanges: { Hall: STUDIO, Inn: STUDIO, Jetty: STUDIO },
   },
   {
     name: 'edit of the text',
-    runMutation: ({ app, ids }) => saveEdit(app, ids.ana, { label: 'Upstairs' }),
-    expectedChanges: { Ana: { ...LOFT, label: 'Upstairs' } },
+    runMutation: ({ app, ids }) => saveEdit(app, ids.attic, { label: 'Upstairs' }),
+    expectedChanges: { Attic: { ...LOFT, label: 'Upstairs' } },
   },
-  describeCredentialEdit('edit of the SSID', 'Cal', { ...CABIN, ssid: 'Chalet' }),
-  describeCredentialEdit('edit to Open', 'Cal', { security: 'nopass', password: null }),
+  describeCredentialEdit('edit of the SSID', 'Cellar', { ...CABIN, ssid: 'Chalet' }),
+  describeCredentialEdit('edit to Open', 'Cellar', { security: 'nopass', password: null }),
   ...[
-    describeCredentialEdit('edit of the password', 'Ana', { ...LOFT, password: 'new-password' }),
-    describeCredentialEdit('edit of SSID and password', 'Cal', STUDIO),
-    describeCredentialEdit('edit to another saved network', 'Cal', LOFT),
-    describeCredentialEdit('edit from Open', 'Dee', { security: 'WPA', password: 'new-password' }),
+    describeCredentialEdit('edit of the password', 'Attic', { ...LOFT, password: 'new-password' }),
+    describeCredentialEdit('edit of SSID and password', 'Cellar', STUDIO),
+    describeCredentialEdit('edit to another saved network', 'Cellar', LOFT),
+    describeCredentialEdit('edit from Open', 'Deck', { security: 'WPA', password: 'new-password' }),
   ].map((edit) => ({ ...edit, replacesPassword: true })),
   {
     name: 'extend',
-    runMutation: ({ app, ids }) => app.dispatch(extendCode(ids.ana, toDuration(30))),
-    expectedChanges: { Ana: { expiresAt: '2027-01-10T11:00:00.000Z', durationMinutes: 60 } },
+    runMutation: ({ app, ids }) => app.dispatch(extendCode(ids.attic, toDuration(30))),
+    expectedChanges: { Attic: { expiresAt: '2027-01-10T11:00:00.000Z', durationMinutes: 60 } },
   },
   {
     name: 'revoke',
-    runMutation: ({ app, ids }) => app.dispatch(revokeCode(ids.ana)),
-    expectedChanges: { Ana: { revokedAt: '2027-01-10T10:00:00.000Z' } },
+    runMutation: ({ app, ids }) => app.dispatch(revokeCode(ids.attic)),
+    expectedChanges: { Attic: { revokedAt: '2027-01-10T10:00:00.000Z' } },
   },
   {
     name: 'delete',
-    runMutation: ({ app, ids }) => app.dispatch(deleteCodes([ids.ana, ids.cal])),
-    expectedChanges: { Ana: undefined, Cal: undefined },
+    runMutation: ({ app, ids }) => app.dispatch(deleteCodes([ids.attic, ids.cellar])),
+    expectedChanges: { Attic: undefined, Cellar: undefined },
   },
   {
     name: 'password change',
-    runMutation: ({ app, ids }) => changeRouterPassword(app, ids.ana, 'new-password'),
+    runMutation: ({ app, ids }) => changeRouterPassword(app, ids.attic, 'new-password'),
     expectedChanges: {
-      Ana: { password: 'new-password' },
-      Ben: { password: 'new-password' },
-      Eve: { password: 'new-password' },
+      Attic: { password: 'new-password' },
+      Barn: { password: 'new-password' },
+      Entry: { password: 'new-password' },
     },
     hasSeveralCommits: true,
   },
   {
     name: 'restore',
     runMutation: ({ app, backup }) => app.dispatch(restoreBackup(backup)),
-    expectedChanges: { Eve: LOFT, Fay: LOFT, Gus: STUDIO },
+    expectedChanges: { Entry: LOFT, Foyer: LOFT, Garage: STUDIO },
     hasSeveralCommits: true,
   },
   {
     name: 'delete all',
     runMutation: ({ app }) => app.dispatch(deleteAllData()),
     expectedChanges: {
-      Ana: undefined,
-      Ben: undefined,
-      Cal: undefined,
-      Dee: undefined,
-      Eve: undefined,
+      Attic: undefined,
+      Barn: undefined,
+      Cellar: undefined,
+      Deck: undefined,
+      Entry: undefined,
     },
     hasSeveralCommits: true,
   },

@@ -18,7 +18,7 @@ beforeEach(async () => {
 });
 
 test.each([
-  `O'Brien's "Loft"`,
+  `Chef's table's "Loft"`,
   `'); DROP TABLE codes; --`,
   '? :name $1 %_',
   'back\\slash \\u0041',

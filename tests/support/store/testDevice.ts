@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import initSqlJs from 'sql.js';
 
 import { createFakeDevice } from '@/dev/fakes/fakeDevice';
+import { createFakeDatabase } from '@/dev/fakes/fakeStorage';
 
 /** The time on a new device. Only `advanceClock` changes it. */
 export const START_MS = Date.parse('2027-01-10T10:00:00.000Z');
@@ -26,8 +27,7 @@ export async function copyDevice(device) {
 /** Discards what ends with the app's process: an open transaction and the connection's pragmas. */
 export async function resetConnection(device) {
   const { sqlite } = device;
-  // ROLLBACK fails outside a transaction, and SAVEPOINT starts one if none is open.
-  sqlite.exec('SAVEPOINT reset; ROLLBACK');
+  await createFakeDatabase(device).open();
   device.sqlite = await openConnection(sqlite.export());
   sqlite.close();
 }
