@@ -18,13 +18,18 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
 const PLATFORM_TEST_DIRECTORIES = '{acceptance,app,components,hooks,workflows,services/device}';
 
 function createProject(platform, testDirectory) {
+  const otherPlatform = platform === 'ios' ? 'android' : 'ios';
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/${testDirectory}/**/*.test.{ts,tsx}`],
-    testPathIgnorePatterns: ['<rootDir>/tests/browser/'],
+    testPathIgnorePatterns: ['<rootDir>/tests/browser/', `\\.${otherPlatform}\\.test`],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/$1',
+      // The entry point that Metro uses. The CommonJS build's worklets capture whole modules.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`],
   };
 }
