@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { ColorName } from '@/constants/colors';
 import { GAP, PILL_RADIUS } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
@@ -33,6 +34,7 @@ export function Button({
   disabled,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   const { background, foreground } = VARIANTS[variant];
   const borderColor = variant === 'warning' ? colors.border : colors[background];
   return (
@@ -43,7 +45,7 @@ export function Button({
       disabled={disabled}
       style={[styles.button, { backgroundColor: colors[background], borderColor }]}
     >
-      {icon && <Icon name={icon} size={20} color={colors[foreground]} />}
+      {icon && !isNarrow && <Icon name={icon} size={20} color={colors[foreground]} />}
       <AppText font="medium" color={foreground} isCentered>
         {label}
       </AppText>
@@ -56,8 +58,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.small,
+    minWidth: 88,
     minHeight: 50,
-    paddingHorizontal: GAP.large,
+    paddingHorizontal: GAP.medium,
     paddingVertical: GAP.small,
     borderRadius: PILL_RADIUS,
     borderWidth: 1,

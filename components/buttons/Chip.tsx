@@ -17,6 +17,8 @@ type ChipProps = Omit<TouchableProps, 'role' | 'children'> & {
   isSelected?: boolean;
   /** Marks the selection with a border instead of a fill. */
   isOutlined?: boolean;
+  /** Shares the free width of its row, and gives up some padding before the row wraps. */
+  isStretched?: boolean;
 };
 
 export function Chip({
@@ -25,6 +27,7 @@ export function Chip({
   dotColor,
   isSelected,
   isOutlined,
+  isStretched,
   style,
   ...touchableProps
 }: ChipProps): ReactNode {
@@ -38,13 +41,15 @@ export function Chip({
       role={isSelected === undefined ? 'button' : 'radio'}
       aria-checked={isSelected}
       label={label}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget, style]}
       {...touchableProps}
     >
-      <View style={[styles.pill, { backgroundColor, borderColor }]}>
+      <View
+        style={[styles.pill, isStretched && styles.stretchedPill, { backgroundColor, borderColor }]}
+      >
         {dotColor && <Icon name="circle" size={12} color={dotColor} />}
         {icon && <Icon name={icon} size={17} color={colors[foreground]} />}
-        <AppText size="label" font="medium" color={foreground}>
+        <AppText size="label" font="medium" color={foreground} isCentered>
           {label}
         </AppText>
       </View>
@@ -60,8 +65,10 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 5,
     minHeight: 36,
-    paddingHorizontal: 9,
+    paddingHorizontal: 11,
     borderRadius: PILL_RADIUS,
     borderWidth: 1.5,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: 5 },
 });

@@ -26,15 +26,18 @@ export function ScannerFrame({ detectedSsid, error }: ScannerFrameProps): ReactN
   const textColor = detectedSsid ? SCANNER_COLORS.onDetected : colors.onCard;
   return (
     <View style={styles.container}>
-      <Svg aria-hidden width={FRAME_SIZE} height={FRAME_SIZE}>
-        <Path
-          d={CORNERS_PATH}
-          fill="none"
-          stroke={detectedSsid ? SCANNER_COLORS.detected : colors.onCard}
-          strokeWidth={5}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <View style={styles.spacer} />
+      <View style={styles.frame}>
+        <Svg aria-hidden width="100%" height="100%" viewBox={`0 0 ${FRAME_SIZE} ${FRAME_SIZE}`}>
+          <Path
+            d={CORNERS_PATH}
+            fill="none"
+            stroke={detectedSsid ? SCANNER_COLORS.detected : colors.onCard}
+            strokeWidth={5}
+            strokeLinecap="round"
+          />
+        </Svg>
+      </View>
       <View
         style={[
           styles.caption,
@@ -51,7 +54,10 @@ export function ScannerFrame({ detectedSsid, error }: ScannerFrameProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  container: { alignItems: 'center', gap: 20, paddingHorizontal: SCREEN_GUTTER, paddingTop: '14%' },
+  container: { flex: 1, alignItems: 'center', padding: SCREEN_GUTTER },
+  // With large text, the spacer and then the frame shrink to keep the caption on the screen.
+  spacer: { height: 40, flexShrink: 100 },
+  frame: { width: FRAME_SIZE, height: FRAME_SIZE, flexShrink: 1, marginBottom: 20 },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

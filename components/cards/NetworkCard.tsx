@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconCircle } from '@/components/common/IconCircle';
+import { StatusBadge } from '@/components/common/StatusBadge';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { GAP } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
 import { getCardGradient } from '@/domain/cardGradient';
@@ -14,17 +16,19 @@ import { GradientCard } from './GradientCard';
 type NetworkCardProps = {
   ssid: string;
   details: string;
+  /** Shows a badge, and makes the card grey if the pass has ended. */
   status?: CodeStatus;
   icon?: IconName;
   /** Replaces the icon. */
   leading?: ReactNode;
+  /** Follows `details`, on the same line if both fit. */
   trailing?: ReactNode;
   /** Content below the heading row. */
   children?: ReactNode;
 };
 
 export const NETWORK_ICON_SIZE = 38;
-const MIN_TEXT_WIDTH = 96;
+const MIN_NAME_WIDTH = 96;
 
 /** A card in the network's gradient, headed by its name. */
 export function NetworkCard({
@@ -37,30 +41,42 @@ export function NetworkCard({
   children,
 }: NetworkCardProps): ReactNode {
   const colors = useColors();
+  const isNarrow = useIsNarrowScreen();
   const { fontScale } = useWindowDimensions();
   const gradient = getCardGradient(ssid, status);
+  const iconCircle = !isNarrow && (
+    <IconCircle
+      icon={icon}
+      diameter={NETWORK_ICON_SIZE}
+      color={gradient[0]}
+      backgroundColor={colors.onCard}
+    />
+  );
   return (
     <GradientCard gradient={gradient} style={styles.card}>
       <View style={styles.heading}>
-        {leading ?? (
-          <IconCircle
-            icon={icon}
-            diameter={NETWORK_ICON_SIZE}
-            color={gradient[0]}
-            backgroundColor={colors.onCard}
-          />
-        )}
-        <View style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}>
-          <AppText size="subheading" font="bold" color="onCard">
-            {ssid}
-          </AppText>
-          {details !== '' && (
-            <AppText size="label" color="onCard">
-              {details}
+        {leading ?? iconCircle}
+        <View style={styles.lines}>
+          <View style={styles.line}>
+            <AppText
+              size="subheading"
+              font="bold"
+              color="onCard"
+              style={{ flexGrow: 1, flexBasis: MIN_NAME_WIDTH * fontScale }}
+            >
+              {ssid}
             </AppText>
-          )}
+            {status && <StatusBadge status={status} />}
+          </View>
+          <View style={styles.line}>
+            {details !== '' && (
+              <AppText size="label" color="onCard">
+                {details}
+              </AppText>
+            )}
+            {trailing}
+          </View>
         </View>
-        {trailing && <View style={styles.trailing}>{trailing}</View>}
       </View>
       {children}
     </GradientCard>
@@ -68,15 +84,15 @@ export function NetworkCard({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 10 },
-  heading: {
+  card: { gap: GAP.medium },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: GAP.medium },
+  lines: { flex: 1, gap: 2 },
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    columnGap: 10,
-    rowGap: GAP.tiny,
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+    columnGap: GAP.small,
+    rowGap: 2,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
-  trailing: { alignItems: 'flex-end', gap: GAP.tiny, maxWidth: '100%' },
 });

@@ -12,8 +12,11 @@ export type AppTextProps = TextProps & {
   isCentered?: boolean;
 };
 
-/** Titles are already large; beyond this scale, one word would not fit a narrow screen. */
-const MAX_TITLE_SCALE = 1.3;
+/** These sizes are already large; beyond these scales, one word would not fit a narrow screen. */
+const MAX_FONT_SCALES: Partial<Record<keyof typeof TEXT_SIZES, number>> = {
+  title: 1.3,
+  heading: 1.7,
+};
 
 export function AppText({
   size = 'body',
@@ -26,7 +29,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={size === 'title' ? MAX_TITLE_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[size]}
       style={[
         styles.text,
         TEXT_SIZES[size],

@@ -34,10 +34,12 @@ export function EmptyState({ artwork, title, message, children }: EmptyStateProp
 const styles = StyleSheet.create({
   container: {
     flexGrow: 1,
+    alignSelf: 'center',
     alignItems: 'center',
     justifyContent: 'center',
     gap: GAP.medium,
-    paddingHorizontal: 24,
+    width: '100%',
+    maxWidth: 314,
   },
   title: { marginTop: GAP.medium },
   actions: { minWidth: '82%', maxWidth: '100%', gap: GAP.medium, marginTop: GAP.medium },

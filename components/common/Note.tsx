@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import { GAP } from '@/constants/spacing';
+import { TEXT_SIZES } from '@/constants/typography';
 import { useColors } from '@/context/AppearanceContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import type { IconName } from '@/types/IconName';
@@ -20,9 +21,12 @@ export function Note({
   isCentered,
 }: NoteProps): ReactNode {
   const colors = useColors();
+  const lineHeight = TEXT_SIZES.label.lineHeight * useWindowDimensions().fontScale;
   return (
     <View style={[styles.note, isCentered && styles.centered]}>
-      <Icon name={icon} size={19} color={colors[color]} />
+      <View style={[styles.icon, { height: lineHeight }]}>
+        <Icon name={icon} size={19} color={colors[color]} />
+      </View>
       <AppText size="label" color={color}>
         {text}
       </AppText>
@@ -38,5 +42,6 @@ export function ErrorNote({ text }: { text: string }): ReactNode {
 
 const styles = StyleSheet.create({
   note: { flexDirection: 'row', flexShrink: 1, gap: GAP.small },
+  icon: { justifyContent: 'center' },
   centered: { justifyContent: 'center' },
 });

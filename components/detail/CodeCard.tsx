@@ -6,7 +6,6 @@ import { NetworkCard } from '@/components/cards/NetworkCard';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { QrCode } from '@/components/common/QrCode';
-import { StatusBadge } from '@/components/common/StatusBadge';
 import { useColors } from '@/context/AppearanceContext';
 import { hasEnded } from '@/domain/codeStatus';
 import { joinDetails } from '@/domain/text';
@@ -35,12 +34,7 @@ export function CodeCard({ code, status, networkState, qrViewRef }: CodeCardProp
     code.label,
   );
   return (
-    <NetworkCard
-      ssid={code.ssid}
-      details={details}
-      status={status}
-      trailing={<StatusBadge status={status} />}
-    >
+    <NetworkCard ssid={code.ssid} details={details} status={status}>
       {networkState.kind !== 'unavailable' && (
         <QrCode
           payload={

@@ -7,6 +7,7 @@ import { AppText } from '@/components/common/AppText';
 import { Note } from '@/components/common/Note';
 import { QrCode } from '@/components/common/QrCode';
 import { BottomBar } from '@/components/layout/BottomBar';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { GAP } from '@/constants/spacing';
 import { getCardGradient } from '@/domain/cardGradient';
 import { joinDetails } from '@/domain/text';
@@ -25,6 +26,7 @@ export function DockedPreview({
   saveButton,
 }: PreviewProps & { saveButton: ReactNode }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   return (
     <BottomBar>
       <View style={styles.row}>
@@ -33,19 +35,24 @@ export function DockedPreview({
             <QrCode payload={payload} size={QR_SIZE} />
           </GradientCard>
         )}
-        <ScrollView keyboardShouldPersistTaps="always" style={styles.text}>
-          {error ? (
-            <DraftErrorNote error={error} />
-          ) : (
-            <>
+        <View style={[styles.fill, isNarrow ? styles.column : styles.row]}>
+          <ScrollView
+            keyboardShouldPersistTaps="always"
+            style={[styles.text, !isNarrow && styles.fill]}
+          >
+            {error ? (
+              <DraftErrorNote error={error} />
+            ) : (
               <Note icon="check-circle" color="success" text={t('form.ready')} />
+            )}
+            {!error && !isNarrow && (
               <AppText size="label" color="textMuted">
                 {joinDetails(ssid, details)}
               </AppText>
-            </>
-          )}
-        </ScrollView>
-        {saveButton}
+            )}
+          </ScrollView>
+          {saveButton}
+        </View>
       </View>
     </BottomBar>
   );
@@ -54,5 +61,7 @@ export function DockedPreview({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.medium, minHeight: QR_SIZE + 6 },
   frame: { paddingHorizontal: 3, paddingVertical: 3, borderRadius: 8 },
-  text: { flex: 1, maxHeight: QR_SIZE },
+  column: { gap: GAP.small },
+  fill: { flex: 1 },
+  text: { maxHeight: QR_SIZE },
 });

@@ -43,29 +43,27 @@ export function DurationChips({
   };
 
   function renderChip(label: string, isSelected: boolean, onPress: () => void): ReactNode {
-    return (
-      <Chip
-        key={label}
-        label={label}
-        isSelected={isSelected}
-        onPress={onPress}
-        style={styles.chip}
-      />
-    );
+    return <Chip key={label} label={label} isSelected={isSelected} onPress={onPress} isStretched />;
   }
 
   return (
     <View role="radiogroup" aria-label={t('duration.title')} style={styles.chips}>
-      {extendedExpiry === null &&
-        renderChip(t('duration.none'), duration.kind === 'none', () => onChange(toDuration(null)))}
-      {PRESET_DURATION_MINUTES.map((preset) =>
-        renderChip(formatMinutes(preset, localization), preset === minutes, () =>
-          onChange(toDuration(preset)),
-        ),
-      )}
-      {renderChip(t('duration.custom'), isCustom, () => setOpenSheet('custom'))}
-      {hasUntilChip &&
-        renderChip(t('duration.until'), duration.kind === 'until', () => setOpenSheet('until'))}
+      <View style={[styles.chips, styles.presets]}>
+        {extendedExpiry === null &&
+          renderChip(t('duration.none'), duration.kind === 'none', () =>
+            onChange(toDuration(null)),
+          )}
+        {PRESET_DURATION_MINUTES.map((preset) =>
+          renderChip(formatMinutes(preset, localization), preset === minutes, () =>
+            onChange(toDuration(preset)),
+          ),
+        )}
+      </View>
+      <View style={[styles.chips, styles.pickers]}>
+        {renderChip(t('duration.custom'), isCustom, () => setOpenSheet('custom'))}
+        {hasUntilChip &&
+          renderChip(t('duration.until'), duration.kind === 'until', () => setOpenSheet('until'))}
+      </View>
       {openSheet === 'custom' && <CustomDurationSheet {...sheetProps} />}
       {openSheet === 'until' && <UntilSheet {...sheetProps} />}
     </View>
@@ -73,6 +71,8 @@ export function DurationChips({
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5 },
-  chip: { flexGrow: 1 },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 5, maxWidth: '100%' },
+  // The two groups wrap as units, so that the last chip is not left alone on a line.
+  presets: { flexGrow: 2 },
+  pickers: { flexGrow: 1 },
 });

@@ -24,6 +24,8 @@ export type PreviewProps = {
 
 const QR_SIZE = 132;
 const MIN_TEXT_WIDTH = 96;
+/** A longer name gets smaller type, so that its words fit beside the QR code. */
+const MAX_LARGE_SSID_LENGTH = 14;
 
 export function LivePreview({ ssid, details, payload, error }: PreviewProps): ReactNode {
   const { t } = useTranslation();
@@ -45,7 +47,11 @@ export function LivePreview({ ssid, details, payload, error }: PreviewProps): Re
           {t('form.livePreview')}
         </AppText>
         <View>
-          <AppText size="heading" font="bold" color="onCard">
+          <AppText
+            size={ssid.length > MAX_LARGE_SSID_LENGTH ? 'body' : 'heading'}
+            font="bold"
+            color="onCard"
+          >
             {ssid}
           </AppText>
           <AppText size="label" color="onCard">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/buttons/Chip';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { FILTER_ICONS } from '@/constants/icons';
 import { GAP, SCREEN_GUTTER } from '@/constants/spacing';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
@@ -20,6 +21,7 @@ const FILTERS: readonly HistoryFilter[] = [
 
 export const HistoryFilters = memo(function HistoryFilters(): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const dispatch = useAppDispatch();
   const selectedFilter = useAppSelector((state) => state.history.filter);
   return (
@@ -27,7 +29,8 @@ export const HistoryFilters = memo(function HistoryFilters(): ReactNode {
       {FILTERS.map((filter) => (
         <Chip
           key={filter}
-          icon={FILTER_ICONS[filter]}
+          isStretched
+          icon={isNarrow ? undefined : FILTER_ICONS[filter]}
           label={t(`history.filters.${filter}`)}
           isSelected={filter === selectedFilter}
           onPress={() => dispatch(setFilter(filter))}
@@ -46,5 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: GAP.tiny,
   },
-  chip: { flexGrow: 1, minWidth: '31%' },
+  chip: { minWidth: '30%' },
 });

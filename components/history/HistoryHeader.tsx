@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Chip } from '@/components/buttons/Chip';
 import { IconButton } from '@/components/buttons/IconButton';
 import { Header } from '@/components/layout/Header';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useBackButton } from '@/hooks/useBackButton';
 import { exitSelectMode, setSelection } from '@/store/reducers/historySlice';
@@ -12,6 +13,7 @@ import type { WifiCode } from '@/types/WifiCode';
 
 export function HistoryHeader({ visibleCodes }: { visibleCodes: readonly WifiCode[] }): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const dispatch = useAppDispatch();
   const isSelecting = useAppSelector((state) => state.history.isSelecting);
   const count = useAppSelector((state) => state.history.selectedIds.length);
@@ -32,6 +34,7 @@ export function HistoryHeader({ visibleCodes }: { visibleCodes: readonly WifiCod
     );
   }
   const isAllSelected = count > 0 && count === visibleCodes.length;
+  const SelectAllButton = isNarrow ? IconButton : Chip;
   return (
     <Header
       title={t('history.selected', { count })}
@@ -39,7 +42,7 @@ export function HistoryHeader({ visibleCodes }: { visibleCodes: readonly WifiCod
         <IconButton icon="close" label={t('history.stopSelecting')} onPress={stopSelecting} />
       }
     >
-      <Chip
+      <SelectAllButton
         icon="check-all"
         label={isAllSelected ? t('history.deselectAll') : t('history.selectAll')}
         onPress={() =>

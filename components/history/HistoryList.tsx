@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconArtwork } from '@/components/artwork/IconArtwork';
 import { Button } from '@/components/buttons/Button';
 import { EmptyState } from '@/components/common/EmptyState';
-import { GAP } from '@/constants/spacing';
+import { GAP, SCREEN_GUTTER } from '@/constants/spacing';
 import { getCodeStatus } from '@/domain/codeStatus';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -70,5 +70,5 @@ function NoResults(): ReactNode {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: GAP.small },
-  noResults: { paddingTop: GAP.large },
+  noResults: { padding: SCREEN_GUTTER },
 });

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Touchable } from '@/components/buttons/Touchable';
 import { NETWORK_ICON_SIZE, NetworkCard } from '@/components/cards/NetworkCard';
 import { Icon } from '@/components/common/Icon';
-import { StatusBadge } from '@/components/common/StatusBadge';
 import { FILTER_ICONS } from '@/constants/icons';
 import { CARD_RADIUS, SCREEN_GUTTER } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
@@ -60,12 +59,7 @@ export const HistoryRow = memo(function HistoryRow({ code, status }: HistoryRowP
         status={status}
         icon={isScanned ? FILTER_ICONS.scanned : 'wifi'}
         leading={isSelecting ? checkbox : undefined}
-        trailing={
-          <>
-            <StatusBadge status={status} />
-            <RowTime code={code} status={status} />
-          </>
-        }
+        trailing={<RowTime code={code} status={status} />}
       />
     </Touchable>
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/buttons/Chip';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { CARD_PADDING, GAP } from '@/constants/spacing';
@@ -15,6 +16,7 @@ type GuestListInputProps = { text: string; summary: string; onChange: (text: str
 
 export function GuestListInput({ text, summary, onChange }: GuestListInputProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { clipboard } = useServices();
   // The input scrolls, so that a long list does not push Save out of the sheet.
   const height = useWindowDimensions().height * 0.28;
@@ -26,7 +28,11 @@ export function GuestListInput({ text, summary, onChange }: GuestListInputProps)
   const actions = (
     <View style={styles.actions}>
       {text !== '' && <Chip label={t('common.clear')} onPress={() => onChange('')} />}
-      <Chip icon="content-paste" label={t('common.paste')} onPress={appendClipboardText} />
+      <Chip
+        icon={isNarrow ? undefined : 'content-paste'}
+        label={t('common.paste')}
+        onPress={appendClipboardText}
+      />
     </View>
   );
   return (
@@ -37,11 +43,16 @@ export function GuestListInput({ text, summary, onChange }: GuestListInputProps)
         label={t('guestList.input')}
         value={text}
         onChangeText={onChange}
+        font="regular"
         autoCapitalize="words"
         textAlignVertical="top"
         style={[styles.input, { height }]}
       />
-      <Row icon="account-multiple-outline" label={summary} value={actions} />
+      <Row
+        icon={isNarrow ? undefined : 'account-multiple-outline'}
+        label={summary}
+        value={actions}
+      />
     </RowGroup>
   );
 }

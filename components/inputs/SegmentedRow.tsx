@@ -48,7 +48,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     flexGrow: 1,
     maxWidth: '100%',
-    marginVertical: -2,
+    marginVertical: -3,
     paddingHorizontal: 3,
   },
   track: {

@@ -68,5 +68,5 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', minHeight: 48 },
+  tab: { flex: 1, alignItems: 'center', minHeight: 48, paddingHorizontal: 2 },
 });

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
     paddingLeft: CARD_PADDING.paddingHorizontal,
     paddingRight: GAP.medium,
   },
-  content: { flex: 1, paddingVertical: 6 },
+  content: { flex: 1, paddingVertical: GAP.small },
   line: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -32,7 +32,10 @@ export function Dialog({ title, icon, onDismiss, children }: DialogProps): React
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         theme={{ colors: { backdrop: BACKDROP_COLOR } }}
-        contentContainerStyle={[styles.dialog, { backgroundColor: colors.surface }]}
+        contentContainerStyle={[
+          styles.dialog,
+          { backgroundColor: colors.surface, borderColor: colors.border },
+        ]}
       >
         <ScrollView
           role="dialog"
@@ -53,6 +56,6 @@ export function Dialog({ title, icon, onDismiss, children }: DialogProps): React
 }
 
 const styles = StyleSheet.create({
-  dialog: { marginHorizontal: SCREEN_GUTTER, borderRadius: CARD_RADIUS },
+  dialog: { marginHorizontal: SCREEN_GUTTER, borderRadius: CARD_RADIUS, borderWidth: 1 },
   content: { gap: GAP.medium, padding: 20 },
 });

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/common/AppText';
+import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { Overlay } from '@/components/modals/Overlay';
 import { BACKDROP_COLOR } from '@/constants/colors';
 import { GAP, PILL_RADIUS, SCREEN_GUTTER } from '@/constants/spacing';
@@ -39,6 +40,7 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const insets = useSafeAreaInsets();
   useBackButton(onClose);
   useAnnouncement(title);
@@ -70,7 +72,7 @@ export function Sheet({
             style={[styles.content, { paddingBottom: insets.bottom + SCREEN_GUTTER }]}
           >
             <View style={styles.header}>
-              {icon}
+              {!isNarrow && icon}
               <View style={styles.titles}>
                 <AppText role="heading" size="heading" font="bold">
                   {title}
