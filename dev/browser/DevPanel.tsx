@@ -1,4 +1,4 @@
-import { useEffect, useReducer, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
 import { DeviceControls } from './DeviceControls';
 import { DeviceOutput } from './DeviceOutput';
@@ -8,25 +8,21 @@ const REFRESH_INTERVAL_MS = 500;
 
 /** Controls and shows the simulated phone. It polls, because `device` is a plain mutable object. */
 export function DevPanel({ device }: { device: FakeDevice }): ReactNode {
-  const [realTimeMs, refreshPanel] = useReducer(
-    () => Date.now(),
-    0,
-    () => Date.now(),
-  );
+  const [realTime, setRealTime] = useState(() => new Date());
 
   useEffect(() => {
-    const timer = setInterval(refreshPanel, REFRESH_INTERVAL_MS);
+    const timer = setInterval(() => setRealTime(new Date()), REFRESH_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 
   function updateDevice(changes: Partial<FakeDevice>): void {
     Object.assign(device, changes);
-    refreshPanel();
+    setRealTime(new Date());
   }
 
   return (
     <aside className="dev-panel">
-      <DeviceControls device={device} realTimeMs={realTimeMs} onChange={updateDevice} />
+      <DeviceControls device={device} realTimeMs={realTime.getTime()} onChange={updateDevice} />
       <DeviceOutput device={device} />
     </aside>
   );
