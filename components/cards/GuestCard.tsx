@@ -17,6 +17,8 @@ import { GradientCard } from './GradientCard';
 
 const QR_SIZE = 240;
 const NOTCH_SIZE = 28;
+/** A longer guest name gets smaller type, so that it does not dominate the card. */
+const MAX_LARGE_NAME_LENGTH = 18;
 
 /** The ticket that a guest receives as an image. */
 export function GuestCard({
@@ -40,7 +42,11 @@ export function GuestCard({
             {text.cardTitle}
           </CardText>
         </View>
-        <CardText size="title" font="bold" isCentered>
+        <CardText
+          size={text.guestName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+          font="bold"
+          isCentered
+        >
           {text.guestName}
         </CardText>
       </View>
