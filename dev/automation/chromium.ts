@@ -8,8 +8,8 @@ const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: process.env.CHROMIUM_PATH || findExecutable(),
-    // Without hinting, text has the same widths at every scale, as it does on a phone.
-    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none'],
+    // Phones draw text without hinting and without subpixel antialiasing.
+    args: ['--disable-gpu', '--disable-quic', '--font-render-hinting=none', '--disable-lcd-text'],
   });
 }
 
