@@ -1,6 +1,8 @@
 import type { Localization } from '@/types/Localization';
 import type { PrintableCode } from '@/types/Print';
+import type { Security } from '@/types/WifiNetwork';
 
+import { memoizeFunction } from './memoize';
 import { formatAbsoluteTime } from './timeFormat';
 
 export type CardField = {
@@ -29,34 +31,40 @@ export function createCardTextBuilder(
   const { t } = localization;
   const networkLabel = t('fields.network');
   const passwordLabel = t('fields.password');
+  const defaultGuestName = t('card.guest');
   const commonText = {
     cardTitle: t('card.title'),
     signTitle: t('card.signTitle'),
     instruction: t('card.instruction'),
     steps: [t('card.stepOpen'), t('card.stepPoint'), t('card.stepJoin')],
   };
-  const expiryFields = new Map<string | null, CardField>();
+  const getHiddenField = memoizeFunction((security: Security) =>
+    buildHiddenField(security, localization),
+  );
+  const getExpiryField = memoizeFunction((expiresAt: string | null) =>
+    buildExpiryField(expiresAt, localization),
+  );
 
   return ({ code, network }) => {
     const fields: CardField[] = [{ kind: 'network', label: networkLabel, value: network.ssid }];
     if (includePassword && network.password !== null) {
       fields.push({ kind: 'password', label: passwordLabel, value: network.password });
     }
-    if (network.hidden) {
-      const value = t('card.security', { security: t(`security.${network.security}`) });
-      fields.push({ kind: 'hidden', label: t('fields.hidden'), value });
-    }
-    const expiryField =
-      expiryFields.get(code.expiresAt) ?? buildExpiryField(code.expiresAt, localization);
-    expiryFields.set(code.expiresAt, expiryField);
+    if (network.hidden) fields.push(getHiddenField(network.security));
+    fields.push(getExpiryField(code.expiresAt));
 
     return {
       ...commonText,
       hasGuestName: code.guestName !== null,
-      guestName: code.guestName ?? t('card.guest'),
-      fields: [...fields, expiryField],
+      guestName: code.guestName ?? defaultGuestName,
+      fields,
     };
   };
+}
+
+function buildHiddenField(security: Security, { t }: Localization): CardField {
+  const value = t('card.security', { security: t(`security.${security}`) });
+  return { kind: 'hidden', label: t('fields.hidden'), value };
 }
 
 function buildExpiryField(expiresAt: string | null, localization: Localization): CardField {

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import type { ColorName } from '@/constants/colors';
 import { GAP, PILL_RADIUS } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { IconName } from '@/types/IconName';
 
 import { Touchable } from './Touchable';

@@ -54,7 +54,10 @@ export function LiveScanner({ scanner, onCameraError }: LiveScannerProps): React
           onPress={scanner.importImage}
         />
       </Header>
-      <ScannerFrame detectedSsid={scanner.networks[0]?.ssid} error={error} />
+      <ScannerFrame
+        detectedSsid={scanner.networks.length === 1 ? scanner.networks[0]?.ssid : undefined}
+        error={error}
+      />
     </Screen>
   );
 }

@@ -4,10 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconCircle } from '@/components/common/IconCircle';
 import { StatusBadge } from '@/components/common/StatusBadge';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { GAP } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
 import { getCardGradient } from '@/domain/cardGradient';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import type { IconName } from '@/types/IconName';
 import type { CodeStatus } from '@/types/WifiCode';
 

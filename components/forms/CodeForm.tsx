@@ -49,8 +49,8 @@ export function CodeForm({ header, draft, saved, onChange, onSave }: CodeFormPro
   const { clock, haptics } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isDocked = useIsKeyboardVisible() && isFocused;
   const isRevoked = Boolean(saved?.code.revokedAt);
+  const isDocked = useIsKeyboardVisible() && isFocused && !isRevoked;
 
   const nowMs = clock.getNowMs();
   const errors = validateDraft(draft, nowMs, saved?.draft);
@@ -119,7 +119,7 @@ export function CodeForm({ header, draft, saved, onChange, onSave }: CodeFormPro
           onChange={onChange}
         />
       )}
-      {!isDocked && <LivePreview {...preview} />}
+      {!isDocked && !isRevoked && <LivePreview {...preview} />}
     </ScrollScreen>
   );
 }

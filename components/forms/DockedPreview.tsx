@@ -7,10 +7,10 @@ import { AppText } from '@/components/common/AppText';
 import { Note } from '@/components/common/Note';
 import { QrCode } from '@/components/common/QrCode';
 import { BottomBar } from '@/components/layout/BottomBar';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { GAP } from '@/constants/spacing';
 import { getCardGradient } from '@/domain/cardGradient';
 import { joinDetails } from '@/domain/text';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { DraftErrorNote } from './DraftErrorNote';
 import type { PreviewProps } from './LivePreview';

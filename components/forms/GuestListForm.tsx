@@ -15,6 +15,7 @@ import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useLocalization } from '@/hooks/useLocalization';
 import { setGuestListText } from '@/store/reducers/formSlice';
+import { resetHistory } from '@/store/reducers/historySlice';
 import { selectDraft } from '@/store/selectors';
 import { saveGuestList } from '@/store/thunks/createThunks';
 
@@ -39,6 +40,7 @@ export function GuestListForm({ onSaved }: { onSaved: () => void }): ReactNode {
     );
     haptics.signalSuccess();
     onSaved();
+    dispatch(resetHistory('all'));
     router.navigate('/history');
     const shouldPrint = await requestConfirmation({
       icon: 'printer-outline',

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Chip } from '@/components/buttons/Chip';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { FILTER_ICONS } from '@/constants/icons';
 import { GAP, SCREEN_GUTTER } from '@/constants/spacing';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 import { setFilter } from '@/store/reducers/historySlice';
 import type { HistoryFilter } from '@/types/WifiCode';
 

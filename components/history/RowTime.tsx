@@ -1,6 +1,5 @@
-import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { getRemainingMs } from '@/domain/duration';
@@ -12,25 +11,32 @@ import type { CodeStatus, WifiCode } from '@/types/WifiCode';
 
 /** The time left or the day a pass ended. It is the only part of a row that a tick re-renders. */
 export function RowTime({ code, status }: { code: WifiCode; status: CodeStatus }): ReactNode {
-  const localization = useLocalization();
-  const { t } = localization;
-  const nowMs = useCurrentTime(status === 'active' ? millisecondsInSecond : millisecondsInMinute);
+  const { t } = useLocalization();
   const endsAt = code.revokedAt ?? code.expiresAt;
-
-  function getText(): string {
-    if (endsAt === null) return t('time.noExpiry');
-    if (status !== 'active')
-      return capitalizeFirstLetter(formatDay(Date.parse(endsAt), nowMs, localization));
-    return t('time.left', { time: formatTimeLeft(getRemainingMs(endsAt, nowMs), localization) });
-  }
-
+  const Time = status === 'active' ? TimeLeft : EndDay;
   return (
-    <AppText size="label" color="onCard" style={styles.text}>
-      {getText()}
+    <AppText size="label" color="onCard">
+      {endsAt === null ? t('time.noExpiry') : <Time endsAt={endsAt} />}
     </AppText>
   );
 }
 
-const styles = StyleSheet.create({
-  text: { fontVariant: ['tabular-nums'] },
-});
+function TimeLeft({ endsAt }: { endsAt: string }): ReactNode {
+  const localization = useLocalization();
+  const time = formatTimeLeft(getRemainingMs(endsAt, useCurrentTime()), localization);
+  const [prefix, suffix] = localization.t('time.left', { time }).split(time);
+  return (
+    <>
+      {prefix}
+      <AppText size="label" font="mono" color="onCard">
+        {time}
+      </AppText>
+      {suffix}
+    </>
+  );
+}
+
+function EndDay({ endsAt }: { endsAt: string }): ReactNode {
+  const nowMs = useCurrentTime(millisecondsInMinute);
+  return capitalizeFirstLetter(formatDay(Date.parse(endsAt), nowMs, useLocalization()));
+}

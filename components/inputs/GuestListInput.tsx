@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Chip } from '@/components/buttons/Chip';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { Row } from '@/components/lists/Row';
 import { RowGroup } from '@/components/lists/RowGroup';
 import { CARD_PADDING, GAP } from '@/constants/spacing';
 import { useServices } from '@/context/ServicesContext';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 import { BaseInput } from './BaseInput';
 

@@ -9,13 +9,13 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/buttons/IconButton';
 import { AppText } from '@/components/common/AppText';
-import { useIsNarrowScreen } from '@/components/layout/useIsNarrowScreen';
 import { Overlay } from '@/components/modals/Overlay';
 import { BACKDROP_COLOR } from '@/constants/colors';
 import { GAP, PILL_RADIUS, SCREEN_GUTTER } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useBackButton } from '@/hooks/useBackButton';
+import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
 type SheetProps = {
   title: string;

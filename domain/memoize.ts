@@ -1,0 +1,11 @@
+/** Returns a function that calls `computeValue` once for each distinct key. */
+export function memoizeFunction<Key, Value extends object>(
+  computeValue: (key: Key) => Value,
+): (key: Key) => Value {
+  const cache = new Map<Key, Value>();
+  return (key) => {
+    const value = cache.get(key) ?? computeValue(key);
+    cache.set(key, value);
+    return value;
+  };
+}
