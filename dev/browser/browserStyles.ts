@@ -67,4 +67,13 @@ export const BROWSER_STYLES = `
     width: 96px;
     margin-bottom: 6px;
   }
+
+  /*
+   * A covered screen keeps its layout, as it does on a phone. Under the router's "display: none",
+   * FlashList measures every row as 0 high, mounts them all and loses its scroll position.
+   */
+  .dev-phone [style*='display: none'] {
+    display: flex !important;
+    visibility: hidden;
+  }
 `;
