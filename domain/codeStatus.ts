@@ -2,10 +2,24 @@ import type { CodeStatus, WifiCode } from '@/types/WifiCode';
 
 import { toTimestamp } from './timestamp';
 
-export function getCodeStatus({ revokedAt, expiresAt }: WifiCode, nowMs: number): CodeStatus {
-  if (revokedAt !== null) return 'revoked';
-  if (expiresAt === null) return 'permanent';
-  return nowMs >= Date.parse(expiresAt) ? 'expired' : 'active';
+/** The values that decide a code's status, with the expiry parsed. */
+export type Lifetime = { readonly isRevoked: boolean; readonly expiresAtMs: number | null };
+
+export function getLifetime({ revokedAt, expiresAt }: WifiCode): Lifetime {
+  return {
+    isRevoked: revokedAt !== null,
+    expiresAtMs: expiresAt === null ? null : Date.parse(expiresAt),
+  };
+}
+
+export function getLifetimeStatus({ isRevoked, expiresAtMs }: Lifetime, nowMs: number): CodeStatus {
+  if (isRevoked) return 'revoked';
+  if (expiresAtMs === null) return 'permanent';
+  return nowMs >= expiresAtMs ? 'expired' : 'active';
+}
+
+export function getCodeStatus(code: WifiCode, nowMs: number): CodeStatus {
+  return getLifetimeStatus(getLifetime(code), nowMs);
 }
 
 export function hasEnded(status: CodeStatus): status is 'expired' | 'revoked' {

@@ -4,7 +4,7 @@ import { MAX_REMINDER_COUNT } from '@/constants/limits';
 import type { ScheduledNotification } from '@/types/Services';
 import type { WifiCode } from '@/types/WifiCode';
 
-import { toTimestamp } from './timestamp';
+import { getCodeStatus } from './codeStatus';
 
 export type Reminder = {
   readonly notification: ScheduledNotification;
@@ -23,10 +23,9 @@ export function planReminders(codes: readonly WifiCode[], nowMs: number, t: TFun
 
 /** Passes of one guest list with equal expiry form one group; any other pass is its own group. */
 function groupActivePasses(codes: readonly WifiCode[], nowMs: number): ExpiryGroup[] {
-  const now = toTimestamp(nowMs);
   const groups = new Map<string, ExpiryGroup>();
   for (const code of codes) {
-    if (code.revokedAt !== null || code.expiresAt === null || code.expiresAt <= now) continue;
+    if (code.expiresAt === null || getCodeStatus(code, nowMs) !== 'active') continue;
     const id = `${code.guestListId ?? code.id}@${code.expiresAt}`;
     const group = groups.get(id);
     if (group) group.codes.push(code);

@@ -1,9 +1,13 @@
 import type { HistoryFilter, WifiCode } from '@/types/WifiCode';
 
-import { getCodeStatus } from './codeStatus';
+import { getLifetime, getLifetimeStatus, type Lifetime } from './codeStatus';
 
-/** A code with its precomputed, normalized search text. */
-export type SearchEntry = { readonly code: WifiCode; readonly searchKey: string };
+/** A code with the values that searching and filtering would otherwise compute on each keystroke. */
+export type SearchEntry = {
+  readonly code: WifiCode;
+  readonly searchKey: string;
+  readonly lifetime: Lifetime;
+};
 
 /** Letters that NFD does not decompose, and the quotes that phone keyboards substitute. */
 const ASCII_EQUIVALENTS: Record<string, string> = {
@@ -20,7 +24,7 @@ const ASCII_EQUIVALENTS: Record<string, string> = {
   '”': '"',
 };
 
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')
@@ -28,17 +32,22 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^ -~]/g, (character) => ASCII_EQUIVALENTS[character] ?? character);
 }
 
-export function createSearchEntry(code: WifiCode): SearchEntry {
-  return {
-    code,
-    searchKey: normalizeSearchText([code.ssid, code.label, code.guestName].join(' ')),
-  };
+export function buildSearchKey({ ssid, label, guestName }: WifiCode): string {
+  return normalizeSearchText([ssid, label, guestName].join(' '));
 }
 
-export function matchesFilter(code: WifiCode, filter: HistoryFilter, nowMs: number): boolean {
-  if (filter === 'all') return true;
-  if (filter === 'scanned') return code.source === 'scanned';
-  return getCodeStatus(code, nowMs) === filter;
+export function createSearchEntry(code: WifiCode): SearchEntry {
+  return { code, searchKey: buildSearchKey(code), lifetime: getLifetime(code) };
+}
+
+export function filterEntries(
+  entries: readonly SearchEntry[],
+  filter: HistoryFilter,
+  nowMs: number,
+): readonly SearchEntry[] {
+  if (filter === 'all') return entries;
+  if (filter === 'scanned') return entries.filter(({ code }) => code.source === 'scanned');
+  return entries.filter(({ lifetime }) => getLifetimeStatus(lifetime, nowMs) === filter);
 }
 
 /** Returns the codes that contain every word of `query` in their SSID, label or guest name. */

@@ -15,7 +15,7 @@ export function useIsScreenActive(): boolean {
   return useIsAppActive() && isFocused;
 }
 
-function subscribeToAppState(listener: () => void): Unsubscribe {
+export function subscribeToAppState(listener: () => void): Unsubscribe {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

@@ -1,6 +1,6 @@
 import { useDeferredValue, useEffect, useMemo } from 'react';
 
-import { matchesFilter, searchCodes } from '@/domain/search';
+import { filterEntries, searchCodes } from '@/domain/search';
 import { restrictSelection } from '@/store/reducers/historySlice';
 import { selectCodes, selectSearchEntries } from '@/store/selectors';
 import type { WifiCode } from '@/types/WifiCode';
@@ -24,7 +24,7 @@ export function useVisibleCodes(): VisibleCodes {
   const statusTimeMs = useStatusTime(useAppSelector(selectCodes));
 
   const filteredEntries = useMemo(
-    () => entries.filter(({ code }) => matchesFilter(code, filter, statusTimeMs)),
+    () => filterEntries(entries, filter, statusTimeMs),
     [entries, filter, statusTimeMs],
   );
   const visibleCodes = useMemo(() => searchCodes(filteredEntries, query), [filteredEntries, query]);

@@ -59,19 +59,21 @@ export const selectSelectedIds = createSelector(
   (ids): ReadonlySet<string> => new Set(ids),
 );
 
+const selectDefaultDuration = createSelector(
+  [(state: RootState) => state.settings.defaultDurationMinutes],
+  toDuration,
+);
+
 export const selectDraft = createSelector(
-  [
-    (state: RootState) => state.form.changedFields,
-    (state: RootState) => state.settings.defaultDurationMinutes,
-  ],
-  (changedFields, defaultDurationMinutes): CodeDraft => ({
+  [(state: RootState) => state.form.changedFields, selectDefaultDuration],
+  (changedFields, defaultDuration): CodeDraft => ({
     ssid: '',
     security: 'WPA',
     password: '',
     hidden: false,
     label: '',
     guestName: '',
-    duration: toDuration(defaultDurationMinutes),
+    duration: defaultDuration,
     ...changedFields,
   }),
 );

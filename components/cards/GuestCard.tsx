@@ -7,10 +7,11 @@ import { Icon } from '@/components/common/Icon';
 import { QrCode } from '@/components/common/QrCode';
 import { CARD_PADDING, GAP } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
+import { useLocalization } from '@/context/LocalizationContext';
 import { getCardGradient } from '@/domain/cardGradient';
 import { createCardTextBuilder } from '@/domain/cardText';
 import { buildWifiPayload } from '@/domain/wifiPayload';
-import { useLocalization } from '@/hooks/useLocalization';
+import { createLocalization } from '@/services/i18n';
 import type { CardOptions, PrintableCode } from '@/types/Print';
 
 import { GradientCard } from './GradientCard';
@@ -28,7 +29,7 @@ export function GuestCard({
 }: PrintableCode & { options: CardOptions }): ReactNode {
   const colors = useColors();
   const buildCardText = createCardTextBuilder(
-    useLocalization(options.language),
+    createLocalization(options.language, useLocalization().uses24HourClock),
     options.includePassword,
   );
   const text = buildCardText({ code, network });

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
 import { GAP } from '@/constants/spacing';
+import { useLocalization } from '@/context/LocalizationContext';
 import { getRemainingFraction, getRemainingMs } from '@/domain/duration';
 import { formatCodeEnd, formatCountdown } from '@/domain/timeFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { WifiCode } from '@/types/WifiCode';
 
 /** The only part of Code Detail that re-renders every second. */

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { Button } from '@/components/buttons/Button';
 import { Note } from '@/components/common/Note';
 import { ScrollScreen } from '@/components/layout/Screen';
 import { GAP, SCREEN_GUTTER } from '@/constants/spacing';
+import { useLocalization } from '@/context/LocalizationContext';
 import { useServices } from '@/context/ServicesContext';
 import {
   getDraftNetwork,
@@ -21,7 +22,6 @@ import { formatDuration } from '@/domain/timeFormat';
 import { buildWifiPayload } from '@/domain/wifiPayload';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useIsKeyboardVisible } from '@/hooks/useIsKeyboardVisible';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { CodeDraft, DraftChangeListener } from '@/types/CodeDraft';
 import type { WifiCode } from '@/types/WifiCode';
 
@@ -64,7 +64,7 @@ export function CodeForm({ header, draft, saved, onChange, onSave }: CodeFormPro
       draft.guestName.trim(),
       formatDuration(draft.duration, nowMs, localization),
     ),
-    payload: useDeferredValue(previewError ? null : buildWifiPayload(network)),
+    payload: buildWifiPayload(network),
     error: previewError,
   };
 

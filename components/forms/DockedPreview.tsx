@@ -5,13 +5,13 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { GradientCard } from '@/components/cards/GradientCard';
 import { AppText } from '@/components/common/AppText';
 import { Note } from '@/components/common/Note';
-import { QrCode } from '@/components/common/QrCode';
 import { BottomBar } from '@/components/layout/BottomBar';
 import { GAP } from '@/constants/spacing';
 import { getCardGradient } from '@/domain/cardGradient';
 import { joinDetails } from '@/domain/text';
 import { useIsNarrowScreen } from '@/hooks/useIsNarrowScreen';
 
+import { DeferredQrCode } from './DeferredQrCode';
 import { DraftErrorNote } from './DraftErrorNote';
 import type { PreviewProps } from './LivePreview';
 
@@ -32,7 +32,7 @@ export function DockedPreview({
       <View style={styles.row}>
         {!error && (
           <GradientCard gradient={getCardGradient(ssid)} style={styles.frame}>
-            <QrCode payload={payload} size={QR_SIZE} />
+            <DeferredQrCode payload={payload} size={QR_SIZE} />
           </GradientCard>
         )}
         <View style={[styles.fill, isNarrow ? styles.column : styles.row]}>

@@ -7,9 +7,9 @@ import {
   type DurationSheetProps,
 } from '@/components/sheets/CustomDurationSheet';
 import { UntilSheet } from '@/components/sheets/UntilSheet';
+import { useLocalization } from '@/context/LocalizationContext';
 import { PRESET_DURATION_MINUTES, toDuration } from '@/domain/duration';
 import { formatMinutes } from '@/domain/timeFormat';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { Duration } from '@/types/Duration';
 
 type DurationChipsProps = {

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/buttons/Button';
 import { ErrorNote, Note } from '@/components/common/Note';
+import { useLocalization } from '@/context/LocalizationContext';
 import { getEndMs, getStartMs, validateDuration } from '@/domain/duration';
 import { formatEnd } from '@/domain/timeFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { TimedDuration } from '@/types/Duration';
 
 type DurationConfirmationProps = {

@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { GAP } from '@/constants/spacing';
+import { useLocalization } from '@/context/LocalizationContext';
 import { getEndMs } from '@/domain/duration';
 import { formatEnd } from '@/domain/timeFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { DraftChangeListener } from '@/types/CodeDraft';
 import type { Duration } from '@/types/Duration';
 

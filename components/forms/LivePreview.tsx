@@ -7,18 +7,18 @@ import { Surface } from '@/components/cards/Surface';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Note } from '@/components/common/Note';
-import { QrCode } from '@/components/common/QrCode';
 import { CARD_PADDING, GAP } from '@/constants/spacing';
 import { useColors } from '@/context/AppearanceContext';
 import { getCardGradient } from '@/domain/cardGradient';
 import type { DraftErrorCode } from '@/domain/codeDraft';
 
+import { DeferredQrCode } from './DeferredQrCode';
 import { DraftErrorNote } from './DraftErrorNote';
 
 export type PreviewProps = {
   ssid: string;
   details: string;
-  payload: string | null;
+  payload: string;
   error: DraftErrorCode | null;
 };
 
@@ -60,7 +60,7 @@ export function LivePreview({ ssid, details, payload, error }: PreviewProps): Re
         </View>
         <Note icon="check-circle" color="onCard" text={t('form.ready')} />
       </View>
-      <QrCode payload={payload} size={QR_SIZE} />
+      <DeferredQrCode payload={payload} size={QR_SIZE} />
     </GradientCard>
   );
 }

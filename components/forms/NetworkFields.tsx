@@ -39,14 +39,7 @@ export const NetworkFields = memo(function NetworkFields({
         autoCapitalize="none"
         {...NEXT_FIELD_PROPS}
       />
-      <SegmentedRow
-        label={t('fields.security')}
-        description={t('security.hint')}
-        options={SECURITY_OPTIONS}
-        value={values.security}
-        getOptionLabel={(security) => t(`security.${security}`)}
-        onChange={(security) => onChange({ security })}
-      />
+      <SecurityRow value={values.security} onChange={onChange} />
       {values.security !== 'nopass' && (
         <PasswordField
           label={t('fields.password')}
@@ -58,11 +51,38 @@ export const NetworkFields = memo(function NetworkFields({
           {...NEXT_FIELD_PROPS}
         />
       )}
-      <SwitchRow
-        label={t('fields.hidden')}
-        isOn={values.hidden}
-        onChange={(hidden) => onChange({ hidden })}
-      />
+      <HiddenRow value={values.hidden} onChange={onChange} />
     </RowGroup>
+  );
+});
+
+// These two rows are memoized so that a keystroke in a text field does not re-render them.
+type DraftRowProps<Value> = { value: Value; onChange: DraftChangeListener };
+
+const SecurityRow = memo(function SecurityRow({
+  value,
+  onChange,
+}: DraftRowProps<Security>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SegmentedRow
+      label={t('fields.security')}
+      description={t('security.hint')}
+      options={SECURITY_OPTIONS}
+      value={value}
+      getOptionLabel={(security) => t(`security.${security}`)}
+      onChange={(security) => onChange({ security })}
+    />
+  );
+});
+
+const HiddenRow = memo(function HiddenRow({ value, onChange }: DraftRowProps<boolean>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <SwitchRow
+      label={t('fields.hidden')}
+      isOn={value}
+      onChange={(hidden) => onChange({ hidden })}
+    />
   );
 });

@@ -2,11 +2,11 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
+import { useLocalization } from '@/context/LocalizationContext';
 import { getRemainingMs } from '@/domain/duration';
 import { capitalizeFirstLetter } from '@/domain/text';
 import { formatDay, formatTimeLeft } from '@/domain/timeFormat';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { CodeStatus, WifiCode } from '@/types/WifiCode';
 
 /** The time left or the day a pass ended. It is the only part of a row that a tick re-renders. */

@@ -4,10 +4,10 @@ import { StyleSheet } from 'react-native';
 
 import { Surface } from '@/components/cards/Surface';
 import { GAP, SCREEN_GUTTER } from '@/constants/spacing';
+import { useLocalization } from '@/context/LocalizationContext';
 import { useServices } from '@/context/ServicesContext';
 import { joinDetails } from '@/domain/text';
 import { formatCodeEnd } from '@/domain/timeFormat';
-import { useLocalization } from '@/hooks/useLocalization';
 import type { WifiCode } from '@/types/WifiCode';
 
 import { CheckRow } from './CheckRow';

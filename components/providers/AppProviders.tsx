@@ -1,15 +1,14 @@
 import { useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider as StoreProvider } from 'react-redux';
 
 import { ServicesContext } from '@/context/ServicesContext';
-import { i18n } from '@/services/i18n';
 import { createStore } from '@/store';
 import type { Services } from '@/types/Services';
 
 import { AppearanceProvider } from './AppearanceProvider';
+import { LocalizationProvider } from './LocalizationProvider';
 
 type AppProvidersProps = { services: Services; children: ReactNode };
 
@@ -19,13 +18,13 @@ export function AppProviders({ services, children }: AppProvidersProps): ReactNo
   return (
     <ServicesContext value={services}>
       <StoreProvider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <LocalizationProvider>
           <GestureHandlerRootView>
             <KeyboardProvider>
               <AppearanceProvider>{children}</AppearanceProvider>
             </KeyboardProvider>
           </GestureHandlerRootView>
-        </I18nextProvider>
+        </LocalizationProvider>
       </StoreProvider>
     </ServicesContext>
   );

@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { DurationChips } from '@/components/forms/DurationChips';
 import { ActionRow } from '@/components/lists/ActionRow';
 import { Sheet } from '@/components/sheets/Sheet';
+import { useLocalization } from '@/context/LocalizationContext';
 import { toDuration } from '@/domain/duration';
 import { formatMinutes } from '@/domain/timeFormat';
-import { useLocalization } from '@/hooks/useLocalization';
 import { useSetting } from '@/hooks/useSetting';
 import type { Duration } from '@/types/Duration';
 

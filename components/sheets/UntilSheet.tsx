@@ -4,10 +4,10 @@ import { Surface } from '@/components/cards/Surface';
 import { DurationConfirmation } from '@/components/forms/DurationConfirmation';
 import { ActionRow } from '@/components/lists/ActionRow';
 import { useActiveColorScheme, useColors } from '@/context/AppearanceContext';
+import { useLocalization } from '@/context/LocalizationContext';
 import { useServices } from '@/context/ServicesContext';
 import { getEndRange, getStartMs, getSuggestedEndMs } from '@/domain/duration';
 import { formatAbsoluteTime } from '@/domain/timeFormat';
-import { useLocalization } from '@/hooks/useLocalization';
 
 import type { DurationSheetProps } from './CustomDurationSheet';
 import { Sheet } from './Sheet';
