@@ -11,7 +11,8 @@ export type GuestListResult =
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
 /** The byte order mark, and the zero-width and direction marks that messengers add to copied text. */
 const INVISIBLE_MARKS = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
-const LIST_MARKER = /^([-*•]|\d+[.)])(\s+|$)/;
+/** U+F0B7 is the bullet in a list copied from Word. */
+const LIST_MARKER = /^([-–*•●○◦▪‣\uf0b7]|\d+[.)])(\s+|$)/;
 
 export function parseGuestList(text: string): GuestListResult {
   const lines = text

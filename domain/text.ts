@@ -13,7 +13,7 @@ export function trimToNull(text: string): string | null {
 }
 
 /** Joins the non-empty `parts` with a middle dot. */
-export function joinDetails(...parts: readonly (string | null | false)[]): string {
+export function joinDetails(...parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
 

@@ -87,11 +87,7 @@ export function formatDay(timeMs: number, nowMs: number, { t, language }: Locali
 }
 
 /** Example: `today, 10:11 AM`. */
-export function formatDayAndTime(
-  timeMs: number,
-  nowMs: number,
-  localization: Localization,
-): string {
+function formatDayAndTime(timeMs: number, nowMs: number, localization: Localization): string {
   return `${formatDay(timeMs, nowMs, localization)}, ${formatTimeOfDay(timeMs, localization)}`;
 }
 
@@ -124,7 +120,6 @@ export function formatAbsoluteTime(timeMs: number, localization: Localization): 
   return `${format(timeMs, longDate, { locale })}, ${formatTimeOfDay(timeMs, localization)} (${utcOffset})`;
 }
 
-function formatTimeOfDay(timeMs: number, { language, uses24HourClock }: Localization): string {
-  const { locale } = DATE_FORMATS[language];
-  return format(timeMs, uses24HourClock ? 'HH:mm' : 'h:mm a', { locale });
+function formatTimeOfDay(timeMs: number, { uses24HourClock }: Localization): string {
+  return format(timeMs, uses24HourClock ? 'HH:mm' : 'h:mm a');
 }

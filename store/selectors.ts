@@ -43,6 +43,14 @@ export function selectRequiredNetwork(state: RootState, id: string): SavedNetwor
 
 export const selectNamedNetworks = createSelector([selectNetworks], listNamedNetworks);
 
+/** The display names that differ from the SSID, by network id. */
+export const selectNetworkAliases = createSelector([selectNamedNetworks], (namedNetworks) => {
+  const aliased = namedNetworks.filter(
+    ({ network, displayName }) => displayName !== network.ssid.trim(),
+  );
+  return new Map(aliased.map(({ network, displayName }) => [network.id, displayName]));
+});
+
 /** Codes are immutable, so a mutation normalizes only the codes that it replaced. */
 const searchEntryCache = new WeakMap<WifiCode, SearchEntry>();
 

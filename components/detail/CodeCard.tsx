@@ -10,7 +10,9 @@ import { useColors } from '@/context/AppearanceContext';
 import { hasEnded } from '@/domain/codeStatus';
 import { joinDetails } from '@/domain/text';
 import { buildWifiPayload } from '@/domain/wifiPayload';
+import { useAppSelector } from '@/hooks/useAppStore';
 import type { CodeNetworkState } from '@/hooks/useCodeNetwork';
+import { selectNetworkAliases } from '@/store/selectors';
 import type { CodeStatus, WifiCode } from '@/types/WifiCode';
 
 import { Countdown } from './Countdown';
@@ -28,10 +30,12 @@ type CodeCardProps = {
 export function CodeCard({ code, status, networkState, qrViewRef }: CodeCardProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const alias = useAppSelector((state) => selectNetworkAliases(state).get(code.networkId));
   const details = joinDetails(
     t(`security.${code.security}`),
     code.hidden && t('fields.hidden'),
     code.label,
+    alias,
   );
   return (
     <NetworkCard ssid={code.ssid} details={details} status={status}>

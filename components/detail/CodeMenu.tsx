@@ -18,10 +18,10 @@ import type { WifiCode } from '@/types/WifiCode';
 export function CodeMenu({ code }: { code: WifiCode }): ReactNode {
   const { t } = useTranslation();
   const network = useAppSelector((state) => selectNetwork(state, code.networkId));
-  const [openSheet, setOpenSheet] = useState<'menu' | 'rename' | null>(null);
+  const [activeSheet, setActiveSheet] = useState<'menu' | 'rename' | null>(null);
   const fillFromNetwork = useNetworkFill();
   const requestDeletion = useCodeDeletion([code.id], closeScreen);
-  const closeSheet = (): void => setOpenSheet(null);
+  const closeSheet = (): void => setActiveSheet(null);
 
   function createMenuHandler(action: () => void): () => void {
     return () => {
@@ -40,9 +40,9 @@ export function CodeMenu({ code }: { code: WifiCode }): ReactNode {
       <IconButton
         icon="dots-vertical"
         label={t('detail.menu')}
-        onPress={() => setOpenSheet('menu')}
+        onPress={() => setActiveSheet('menu')}
       />
-      {openSheet === 'menu' && (
+      {activeSheet === 'menu' && (
         <Sheet title={network?.name ?? code.ssid} onClose={closeSheet}>
           <RowGroup>
             <ActionRow
@@ -53,7 +53,7 @@ export function CodeMenu({ code }: { code: WifiCode }): ReactNode {
             <ActionRow
               icon="rename-outline"
               label={t('network.rename')}
-              onPress={() => setOpenSheet('rename')}
+              onPress={() => setActiveSheet('rename')}
             />
             {code.security !== 'nopass' && (
               <ActionRow
@@ -80,7 +80,7 @@ export function CodeMenu({ code }: { code: WifiCode }): ReactNode {
           </RowGroup>
         </Sheet>
       )}
-      {openSheet === 'rename' && network && (
+      {activeSheet === 'rename' && network && (
         <RenameNetworkSheet network={network} onClose={closeSheet} />
       )}
     </>

@@ -6,14 +6,24 @@ import type { WifiCode } from '@/types/WifiCode';
 
 import { PasswordChangeButton } from './PasswordChangeButton';
 
-export function EndedNotice({
-  code,
-  status,
-}: {
+type EndedNoticeProps = {
   code: WifiCode;
   status: 'expired' | 'revoked';
-}): ReactNode {
+  /** Whether the network's password has changed since the code got its own. */
+  isOutdated: boolean;
+};
+
+export function EndedNotice({ code, status, isOutdated }: EndedNoticeProps): ReactNode {
   const { t } = useTranslation();
+  if (isOutdated) {
+    return (
+      <NoticeCard
+        icon="lock-check-outline"
+        title={t('limitation.cutOffTitle')}
+        message={t('limitation.cutOff')}
+      />
+    );
+  }
   const title =
     code.guestName === null
       ? t('limitation.title')

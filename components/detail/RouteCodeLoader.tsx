@@ -13,7 +13,7 @@ import { UnavailableNotice } from './UnavailableNotice';
 
 type RouteCodeLoaderProps = { renderScreen: (printableCode: PrintableCode) => ReactNode };
 
-/** Shows the deleted, loading or unavailable screen until the route's code and password are at hand. */
+/** Shows the deleted, loading or unavailable screen until the route's code and password are loaded. */
 export function RouteCodeLoader({ renderScreen }: RouteCodeLoaderProps): ReactNode {
   const code = useRouteCode();
   return code ? <PasswordLoader code={code} renderScreen={renderScreen} /> : <DeletedCodeScreen />;

@@ -26,7 +26,9 @@ export function DurationConfirmation({
   const localization = useLocalization();
   const nowMs = useCurrentTime();
   const startMs = getStartMs(extendedExpiry, nowMs);
-  const error = validateDuration(duration, startMs);
+  const rangeError = validateDuration(duration, startMs);
+  const error =
+    rangeError === 'duration-too-short' && startMs > nowMs ? 'extension-too-short' : rangeError;
   return (
     <>
       {error ? (

@@ -14,7 +14,7 @@ import { joinDetails } from '@/domain/text';
 import { formatCodeEnd } from '@/domain/timeFormat';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { toggleSelection } from '@/store/reducers/historySlice';
-import { selectSelectedIds } from '@/store/selectors';
+import { selectNetworkAliases, selectSelectedIds } from '@/store/selectors';
 import { enterSelectMode } from '@/store/thunks/historyThunks';
 import type { CodeStatus, WifiCode } from '@/types/WifiCode';
 
@@ -30,8 +30,9 @@ export const HistoryRow = memo(function HistoryRow({ code, status }: HistoryRowP
   const dispatch = useAppDispatch();
   const isSelecting = useAppSelector((state) => state.history.isSelecting);
   const isSelected = useAppSelector((state) => selectSelectedIds(state).has(code.id));
+  const alias = useAppSelector((state) => selectNetworkAliases(state).get(code.networkId));
   const isScanned = code.source === 'scanned';
-  const details = joinDetails(code.guestName, code.label, isScanned && t('history.scanned'));
+  const details = joinDetails(code.guestName, code.label, alias, isScanned && t('history.scanned'));
 
   function handlePress(): void {
     if (isSelecting) dispatch(toggleSelection(code.id));

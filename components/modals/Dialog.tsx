@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 
 import { AppText } from '@/components/common/AppText';
@@ -14,7 +14,7 @@ import { Overlay } from './Overlay';
 type DialogProps = {
   title: string;
   icon?: ReactNode;
-  /** Without it, the backdrop and Android's back button do nothing. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onDismiss?: () => void;
   children: ReactNode;
 };
@@ -28,7 +28,9 @@ export function Dialog({ title, icon, onDismiss, children }: DialogProps): React
     <Overlay>
       <Modal
         visible
-        dismissable={onDismiss !== undefined}
+        // The second tap of a double tap lands on the backdrop and must not close the dialog.
+        dismissable={false}
+        dismissableBackButton
         onDismiss={onDismiss}
         overlayAccessibilityLabel={t('common.dismiss')}
         theme={{ colors: { backdrop: BACKDROP_COLOR } }}
@@ -37,18 +39,14 @@ export function Dialog({ title, icon, onDismiss, children }: DialogProps): React
           { backgroundColor: colors.surface, borderColor: colors.border },
         ]}
       >
-        <ScrollView
-          role="dialog"
-          aria-label={title}
-          alwaysBounceVertical={false}
-          style={{ maxHeight }}
-          contentContainerStyle={styles.content}
-        >
-          {icon}
-          <AppText role="heading" size="heading" font="bold">
-            {title}
-          </AppText>
-          {children}
+        <ScrollView alwaysBounceVertical={false} style={{ maxHeight }}>
+          <View role="dialog" aria-label={title} style={styles.content}>
+            {icon}
+            <AppText role="heading" size="heading" font="bold">
+              {title}
+            </AppText>
+            {children}
+          </View>
         </ScrollView>
       </Modal>
     </Overlay>

@@ -21,12 +21,12 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactNode {
   const colors = useColors();
   useAnnouncement(message);
   return (
-    <KeyboardStickyView style={[StyleSheet.absoluteFill, styles.layer]}>
+    <KeyboardStickyView style={[styles.layer, { pointerEvents: action ? 'box-none' : 'none' }]}>
       <Snackbar
         visible
         onDismiss={onDismiss}
         duration={action ? ACTION_DURATION_MS : MESSAGE_DURATION_MS}
-        pointerEvents={action ? 'auto' : 'none'}
+        wrapperStyle={styles.wrapper}
         accessibilityLiveRegion="none"
         style={[styles.toast, { backgroundColor: colors.text }]}
       >
@@ -42,7 +42,8 @@ export function Toast({ message, action, onDismiss }: ToastProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  layer: { bottom: BOTTOM_OFFSET, pointerEvents: 'box-none' },
+  layer: { position: 'absolute', left: 0, right: 0, bottom: BOTTOM_OFFSET },
+  wrapper: { position: 'relative' },
   toast: { marginHorizontal: SCREEN_GUTTER, borderRadius: CARD_RADIUS },
   content: { alignItems: 'flex-start', gap: GAP.tiny },
 });

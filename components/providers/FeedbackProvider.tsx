@@ -24,6 +24,7 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactNo
         setToast((previous) => ({ id: (previous?.id ?? 0) + 1, message, action })),
 
       async requestConfirmation(confirmation) {
+        setToast(null);
         const isConfirmed = await new Promise<boolean>((onAnswer) =>
           setDialog({ confirmation, onAnswer }),
         );

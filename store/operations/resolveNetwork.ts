@@ -22,6 +22,9 @@ export async function resolveNetwork(
   wifiNetwork: WifiNetwork,
   preferredId: string | null,
 ): Promise<ResolvedNetwork> {
+  // On iOS, expo-sqlite reads text only up to a NUL, so the SSID would change on the next launch.
+  if (wifiNetwork.ssid.includes('\0')) throw new RangeError('ssid must not contain U+0000');
+
   const candidates = selectNetworks(getState())
     .filter((network) => hasSameSsidAndSecurity(network, wifiNetwork))
     .sort((left, right) => Number(right.id === preferredId) - Number(left.id === preferredId));

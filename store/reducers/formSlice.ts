@@ -38,8 +38,13 @@ export const formSlice = createSlice({
     setGuestListText(state, { payload }: PayloadAction<string>) {
       state.guestListText = payload;
     },
-    resetForm: ({ resetCount }) => ({ ...initialState, resetCount: resetCount + 1 }),
+    /** Clears everything but the guest list, which saving a single code does not use. */
+    resetDraft: ({ guestListText, resetCount }) => ({
+      ...initialState,
+      guestListText,
+      resetCount: resetCount + 1,
+    }),
   },
 });
 
-export const { updateDraft, fillDraft, setGuestListText, resetForm } = formSlice.actions;
+export const { updateDraft, fillDraft, setGuestListText, resetDraft } = formSlice.actions;

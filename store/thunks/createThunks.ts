@@ -11,7 +11,7 @@ import { createMutation } from './createMutation';
 import { requestReminderPermission } from './reminderThunks';
 import { commitWithPasswords } from '../operations/commitChanges';
 import { resolveNetwork } from '../operations/resolveNetwork';
-import { resetForm } from '../reducers/formSlice';
+import { resetDraft, setGuestListText } from '../reducers/formSlice';
 import { selectDraft } from '../selectors';
 
 /** The fields that differ between the codes of one save. */
@@ -46,6 +46,7 @@ export function saveGuestList(
       guestName,
     }));
     await dispatch(addDraftCodes(identities, onProgress));
+    dispatch(setGuestListText(''));
     return guestListId;
   };
 }
@@ -80,7 +81,7 @@ function addDraftCodes(
       source: 'created',
     };
     await dispatch(addCodes(identities, fields, onProgress));
-    dispatch(resetForm());
+    dispatch(resetDraft());
     if (draft.duration.kind !== 'none') void dispatch(requestReminderPermission());
   };
 }

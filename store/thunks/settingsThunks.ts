@@ -7,7 +7,7 @@ import type { Settings } from '@/types/Settings';
 import type { AppThunk } from '..';
 import { createMutation } from './createMutation';
 import { applySettings } from '../operations/applySettings';
-import { resetForm } from '../reducers/formSlice';
+import { resetDraft, setGuestListText } from '../reducers/formSlice';
 import { resetHistory } from '../reducers/historySlice';
 import { NO_RECORDS, setRecords } from '../reducers/recordsSlice';
 
@@ -26,7 +26,8 @@ export function deleteAllData(onProgress?: ProgressListener): AppThunk {
     const { dispatch, services } = context;
     await deleteAllRows(services.database);
     dispatch(setRecords(NO_RECORDS));
-    dispatch(resetForm());
+    dispatch(resetDraft());
+    dispatch(setGuestListText(''));
     dispatch(resetHistory('all'));
     await applySettings(context, {});
 

@@ -98,6 +98,7 @@ test('measures the range of an extension from the current expiry', async () => {
   await openCode(ACTIVE_PASS);
   await tapControls('Extend', 'Until…');
   await pickDateTime('2027-01-08T10:15');
+  expect(screen.getByText(/^Add at least 5 minutes to the current end/)).toBeOnTheScreen();
   expect(getControl('Done')).toBeDisabled();
   await pickDateTime('2027-01-08T10:16');
   await tapControls('Done', 'Extend');

@@ -60,3 +60,15 @@ test('names what the form lacks', async () => {
   expect(screen.getByText(/finish the form first. Enter the network name/)).toBeOnTheScreen();
   expect(getControl('Save 1 pass')).toBeDisabled();
 });
+
+test('keeps the list when the host saves a single code', async () => {
+  await openGuestList('Table 1');
+  await tapControls('Close', 'Save', 'Back', 'Several guests');
+  expect(screen.getByLabelText('Guest names')).toHaveDisplayValue('Table 1');
+});
+
+test('clears the list once its passes are saved', async () => {
+  await openGuestList('Table 1');
+  await tapControls('Save 1 pass', 'Not now', 'Create', 'Several guests');
+  expect(screen.getByLabelText('Guest names')).toHaveDisplayValue('');
+});

@@ -20,7 +20,7 @@ beforeEach(async () => {
   await typeText('New password', 'winter-sun-77');
 });
 
-test('ticks the permanent and active codes of the network', () => {
+test('preselects the permanent and active codes of the network', () => {
   const labels = screen
     .getAllByRole('checkbox', { checked: true })
     .map(({ props }) => props.accessibilityLabel);
@@ -39,13 +39,14 @@ test('reminds the host to share the updated codes again', async () => {
   ).toBeOnTheScreen();
 });
 
-test('leaves an expired pass with the old password and no flag', async () => {
+test('leaves an expired pass with the old password and says that it no longer works', async () => {
   await tapControls('Update 2 codes', 'Done');
   expect(await decodeQrCode()).toBe(CAFE_PAYLOAD);
+  expect(screen.getByText('This pass no longer works')).toBeOnTheScreen();
   expect(screen.queryByText('This code has an old password')).toBeNull();
 });
 
-test('flags an unticked code and updates it in one tap', async () => {
+test('flags an unchecked code and updates it in one tap', async () => {
   await tapControls(
     'Counter',
     'Update 1 code',

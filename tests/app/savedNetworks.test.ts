@@ -64,3 +64,10 @@ test('asks for the password of a network whose password is unreadable', async ()
   expect(screen.getByText(/This network’s password can’t be read/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Password')).toHaveDisplayValue('');
 });
+
+test('tells two networks with the same SSID apart in History and on Code Detail', async () => {
+  await installCodes({ network: CAFE, ageMinutes: 10 }, { network: OTHER_CAFE });
+  await launchApp('/history');
+  await tapControls('CafeNet · CafeNet (2) · Permanent');
+  expect(screen.getByText('WPA/WPA2 · CafeNet (2)')).toBeOnTheScreen();
+});

@@ -13,6 +13,7 @@ test.each([
     '•\u2060  \u2060A\n\u200eB',
     ['A', 'B'],
   ],
+  ['drops the bullets of word processors', '● A\n◦ B\n– C\n\uf0b7\tD', ['A', 'B', 'C', 'D']],
   ['drops an empty list item', '- A\n- \n- B', ['A', 'B']],
   ['keeps a marker that no whitespace follows', '-A\n1.5 Suite', ['-A', '1.5 Suite']],
   ['joins the cells of a line with one space', 'Table\t1\nTable \t\t2', ['Table 1', 'Table 2']],

@@ -121,3 +121,9 @@ describe('saveScannedCode', () => {
     expect(readStoredRecords(app.device, 'networks')).toMatchObject([LOFT]);
   });
 });
+
+test('refuses an SSID that SQLite on iOS would truncate', async () => {
+  const newApp = await launchApp();
+
+  await expect(saveCode(newApp, { ...LOFT, ssid: '\0Loft' })).rejects.toThrow('U+0000');
+});

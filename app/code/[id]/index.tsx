@@ -35,6 +35,7 @@ function CodeDetail({ code }: { code: WifiCode }): ReactNode {
   const [networkState, retryRead] = useCodeNetwork(code);
   const { viewRef, saveView } = useImageExport(code, QR_ASPECT_RATIO);
   const isAvailable = networkState.kind === 'available';
+  const isOutdated = isAvailable && networkState.isOutdated;
 
   return (
     <ScrollScreen
@@ -44,12 +45,10 @@ function CodeDetail({ code }: { code: WifiCode }): ReactNode {
         </BackHeader>
       }
     >
-      {isAvailable && networkState.isOutdated && !hasEnded(status) && (
-        <OutdatedNotice codeId={code.id} />
-      )}
+      {isOutdated && !hasEnded(status) && <OutdatedNotice codeId={code.id} />}
       <CodeCard code={code} status={status} networkState={networkState} qrViewRef={viewRef} />
       {networkState.kind === 'unavailable' && <UnavailableNotice code={code} onRetry={retryRead} />}
-      {hasEnded(status) && <EndedNotice code={code} status={status} />}
+      {hasEnded(status) && <EndedNotice code={code} status={status} isOutdated={isOutdated} />}
       {isAvailable && networkState.network.password !== null && (
         <Surface>
           <PasswordRow password={networkState.network.password} />
