@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 
 import { StartupLoader } from '@/components/layout/StartupLoader';
 import { FeedbackProvider } from '@/components/providers/FeedbackProvider';
-import { useColors } from '@/context/AppearanceContext';
 import { RedactingErrorBoundary } from '@/services/errors/RedactingErrorBoundary';
 
 export { RecoveryScreen as ErrorBoundary } from '@/components/layout/RecoveryScreen';
@@ -12,12 +11,11 @@ export { RecoveryScreen as ErrorBoundary } from '@/components/layout/RecoveryScr
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactNode {
-  const contentStyle = { backgroundColor: useColors().background };
   return (
     <RedactingErrorBoundary>
       <StartupLoader>
         <FeedbackProvider>
-          <Stack screenOptions={{ headerShown: false, contentStyle }} />
+          <Stack screenOptions={{ headerShown: false }} />
         </FeedbackProvider>
       </StartupLoader>
     </RedactingErrorBoundary>

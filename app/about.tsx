@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppIcon } from '@/components/artwork/Logo';
+import { AppIcon } from '@/components/artwork/AppIcon';
 import { NoticeCard } from '@/components/cards/NoticeCard';
 import { AppText } from '@/components/common/AppText';
 import { BackHeader } from '@/components/layout/Header';

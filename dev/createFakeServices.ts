@@ -34,6 +34,7 @@ export function createFakeServices(device: FakeDevice): Services {
     database: createFakeDatabase(device),
     DateTimePicker: FakeDateTimePicker,
     display: {
+      setAppearance: (appearance) => void (device.appearance = appearance),
       startPresentation: async () => void (device.isPresenting = true),
       stopPresentation: async () => void (device.isPresenting = false),
     },

@@ -1,7 +1,7 @@
 import type { ComponentType, ReactNode } from 'react';
 import type { View } from 'react-native';
 
-import type { Language } from './Settings';
+import type { Appearance, Language } from './Settings';
 
 export type Unsubscribe = () => void;
 
@@ -99,6 +99,8 @@ export type DateTimePickerProps = {
 };
 
 export interface Display {
+  /** Applies `appearance` to the system's dialogs and pickers within the app. */
+  setAppearance(appearance: Appearance): void;
   /** Sets maximum brightness and keeps the screen awake. */
   startPresentation(): Promise<void>;
   /** Reverts `startPresentation`, also when called before that has settled. */

@@ -5,7 +5,7 @@ import { BRAND_COLORS, COLORS, QR_COLORS } from '@/constants/colors';
 import { CARDS_PER_PAGE } from '@/domain/print/paper';
 import type { PrintLayout } from '@/types/Print';
 
-import { LogoPaths } from './Logo';
+import { LogoPaths } from './LogoPaths';
 
 const { text, controlTrack, buttonBackground } = COLORS.light;
 /** A simplified QR code in a 9 × 9 box. */

@@ -5,7 +5,7 @@ import { BRAND_COLORS, COLORS } from '@/constants/colors';
 import { useColors } from '@/context/AppearanceContext';
 import { useArtworkSize } from '@/hooks/useArtworkSize';
 
-import { LogoPaths } from './Logo';
+import { LogoPaths } from './LogoPaths';
 
 const { primary, highlight, background } = BRAND_COLORS;
 const LINE_COLOR = COLORS.light.icon;

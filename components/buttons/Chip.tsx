@@ -17,7 +17,7 @@ type ChipProps = Omit<TouchableProps, 'role' | 'children'> & {
   isSelected?: boolean;
   /** Marks the selection with a border instead of a fill. */
   isOutlined?: boolean;
-  /** Shares the free width of its row, and gives up some padding before the row wraps. */
+  /** Grows to fill its row, and has less horizontal padding so that the row wraps later. */
   isStretched?: boolean;
 };
 

@@ -25,7 +25,7 @@ export function LiveScanner({ scanner, onCameraError }: LiveScannerProps): React
   const isActive = useIsScreenActive();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const { error, handlePayload } = useLiveScan(scanner.isBusy || !isActive, scanner.openNetwork);
-  // The torch does not come back on by itself when the host returns to this tab.
+  // Resets the torch, so that it is off when the screen becomes active again.
   if (isTorchOn && !isActive) setIsTorchOn(false);
 
   return (

@@ -15,7 +15,7 @@ type EmptyStateProps = {
   children?: ReactNode;
 };
 
-/** Takes the place of a screen's content and explains why. */
+/** Replaces a screen's content and explains why. */
 export function EmptyState({ artwork, title, message, children }: EmptyStateProps): ReactNode {
   return (
     <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.container}>

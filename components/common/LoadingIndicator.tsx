@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { useColors } from '@/context/AppearanceContext';
 
@@ -8,15 +8,12 @@ export function LoadingIndicator(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colors.accent}
-      style={styles.indicator}
-    />
+    <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.container}>
+      <ActivityIndicator size="large" color={colors.accent} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  indicator: { flexGrow: 1 },
+  container: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -49,5 +49,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SCREEN_GUTTER,
     paddingBottom: GAP.tiny,
   },
-  chip: { minWidth: '30%' },
+  // Three per line. Yoga resolves the percentage against the width that includes the padding.
+  chip: { minWidth: '28%' },
 });

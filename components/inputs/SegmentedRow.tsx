@@ -46,7 +46,6 @@ const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    flexGrow: 1,
     maxWidth: '100%',
     marginVertical: -3,
     paddingHorizontal: 3,
@@ -59,9 +58,9 @@ const styles = StyleSheet.create({
     right: 0,
     borderRadius: PILL_RADIUS,
   },
-  target: { flexGrow: 1, paddingVertical: 7 },
+  target: { paddingVertical: 7 },
   segment: {
-    paddingHorizontal: 10,
+    paddingHorizontal: GAP.medium,
     paddingVertical: GAP.tiny,
     borderRadius: PILL_RADIUS,
     borderWidth: 1,

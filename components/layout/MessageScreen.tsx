@@ -16,7 +16,7 @@ type MessageScreenProps = {
   onAction: () => void;
 };
 
-/** A screen that explains why its content is missing and offers one way on. */
+/** A screen that explains why its content is missing and has one action button. */
 export function MessageScreen({
   icon,
   title,

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { Touchable } from '@/components/buttons/Touchable';
 import { AppText } from '@/components/common/AppText';
@@ -24,7 +24,10 @@ const TABS = [
   { route: 'settings', labelKey: 'tabs.settings', icon: 'cog-outline', selectedIcon: 'cog' },
 ] as const;
 
-/** Gives its place to the keyboard and to History's selection actions. */
+/** React Native maps `tab` to no VoiceOver trait. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+/** Renders nothing while the keyboard is visible or History is in select mode. */
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -42,7 +45,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           return (
             <Touchable
               key={route}
-              role="tab"
+              role={TAB_ROLE}
               label={t(labelKey)}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(route)}

@@ -6,7 +6,7 @@ import { RevealButton } from '@/components/buttons/RevealButton';
 
 import { SecretRow } from './SecretRow';
 
-/** A fixed length, so that the mask does not give away the password's length. */
+/** A fixed length, so that the mask does not disclose the password's length. */
 const MASK = '•'.repeat(12);
 
 type PasswordRowProps = { password: string; isInitiallyRevealed?: boolean };

@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type ReactNode } from 'react';
@@ -5,12 +6,27 @@ import { useColorScheme } from 'react-native';
 
 import { COLORS } from '@/constants/colors';
 import { AppearanceContext } from '@/context/AppearanceContext';
+import { useServices } from '@/context/ServicesContext';
 import { useAppSelector } from '@/hooks/useAppStore';
 
+/** The navigators paint this background behind the screens, where transitions expose it. */
+const NAVIGATION_THEMES = {
+  light: {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: COLORS.light.background },
+  },
+  dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.background } },
+};
+
 export function AppearanceProvider({ children }: { children: ReactNode }): ReactNode {
+  const { display } = useServices();
   const appearance = useAppSelector((state) => state.settings.appearance);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => {
+    display.setAppearance(appearance);
+  }, [display, appearance]);
 
   useEffect(() => {
     void setBackgroundColorAsync(COLORS[colorScheme].background);
@@ -19,7 +35,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   return (
     <AppearanceContext value={colorScheme}>
       <StatusBar style={colorScheme === 'dark' ? 'light' : 'dark'} />
-      {children}
+      <ThemeProvider value={NAVIGATION_THEMES[colorScheme]}>{children}</ThemeProvider>
     </AppearanceContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { Browser, BrowserContextOptions, Locator, Page } from 'playwright-core';
 
-export const PHONE_VIEWPORT = { width: 390, height: 844 };
+const PHONE_VIEWPORT = { width: 390, height: 844 };
 
 /** Allows for building the bundle with an empty Metro cache on a slow machine. */
 const LAUNCH_TIMEOUT_MS = 600_000;

@@ -1,5 +1,6 @@
 import type { CrashEvent } from '@/domain/crashEvent';
 import type { ScheduledNotification, Unsubscribe, ViewfinderProps } from '@/types/Services';
+import type { Appearance } from '@/types/Settings';
 import type { Database as SqlJsDatabase } from 'sql.js';
 
 export type PermissionName = 'camera' | 'notifications' | 'photos';
@@ -42,6 +43,7 @@ export type FakeDevice = {
   isOnline: boolean;
   isKeyboardVisible: boolean;
   isPresenting: boolean;
+  appearance: Appearance;
   systemSettingsOpenCount: number;
   /** The props of the mounted camera view. */
   viewfinder: ViewfinderProps | null;
@@ -77,6 +79,7 @@ export function createFakeDevice(sqlite: SqlJsDatabase): FakeDevice {
     isOnline: false,
     isKeyboardVisible: false,
     isPresenting: false,
+    appearance: 'system',
     systemSettingsOpenCount: 0,
     viewfinder: null,
     pickedImagePayloads: null,

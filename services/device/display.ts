@@ -4,7 +4,7 @@ import {
   setBrightnessAsync,
 } from 'expo-brightness';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 
 import { createSerialQueue } from '@/services/serialQueue';
 import type { Display } from '@/types/Services';
@@ -26,6 +26,8 @@ export function createDisplay(): Display {
   let restoreBrightness: RestoreBrightness | null = null;
 
   return {
+    setAppearance: (appearance) =>
+      Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
     startPresentation: () =>
       enqueueTask(async () => {
         restoreBrightness ??= await saveBrightness();

@@ -14,7 +14,6 @@ import {
 import { decodeQrCode } from '@/tests/support/decodeQrCode';
 import { CAFE_PAYLOAD, LOFT } from '@/tests/support/records';
 
-
 jest.mock('expo-camera', () => ({
   CameraView: () => null,
   Camera: { getCameraPermissionsAsync: jest.fn() },

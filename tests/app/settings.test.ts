@@ -30,6 +30,7 @@ test('applies the dark appearance', async () => {
   await launchApp('/settings');
   await tapControls('Appearance', 'Dark');
   expect(screen.getByText('Appearance')).toHaveStyle({ color: '#FFFFFF' });
+  expect(phone.device.appearance).toBe('dark');
 });
 
 test('preselects the default duration on Create', async () => {

@@ -1,3 +1,5 @@
+import { Appearance } from 'react-native';
+
 import { createDisplay } from '@/services/device/display';
 
 import { platform as mockPlatform } from './platformTests';
@@ -77,4 +79,13 @@ test('changes nothing when stopped without a start', async () => {
   await display.stopPresentation();
 
   expect(mockScreen).toEqual(IDLE_SCREEN);
+});
+
+test.each([
+  ['dark', 'dark'],
+  ['system', 'unspecified'],
+])('maps the %s appearance to the native color scheme %s', (appearance, expectedScheme) => {
+  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  createDisplay().setAppearance(appearance);
+  expect(setColorScheme).toHaveBeenLastCalledWith(expectedScheme);
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { G, Path } from 'react-native-svg';
 
 import { BRAND_COLORS } from '@/constants/colors';
 import { LOGO_PATHS } from '@/constants/logo';
@@ -17,14 +17,5 @@ export function LogoPaths({ transform }: { transform: string }): ReactNode {
         <Path key={path.d} {...path} />
       ))}
     </G>
-  );
-}
-
-export function AppIcon(): ReactNode {
-  return (
-    <Svg aria-hidden width={104} height={104} viewBox="0 0 100 100">
-      <Rect width={100} height={100} rx={22} fill={BRAND_COLORS.background} />
-      <LogoPaths transform="translate(4 5) scale(.92)" />
-    </Svg>
   );
 }

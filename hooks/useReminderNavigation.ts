@@ -3,21 +3,14 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/context/ServicesContext';
 import { resetHistory } from '@/store/reducers/historySlice';
-import { syncReminders } from '@/store/thunks/reminderThunks';
 
 import { openTab } from './navigation';
 import { useAppDispatch } from './useAppStore';
-import { useIsAppActive } from './useIsActive';
 
-/** Reconciles the reminders on foregrounding, and opens what a tapped reminder refers to. */
-export function useReminders(): void {
+/** Opens the pass of a tapped reminder, or History's Expired filter for a group of passes. */
+export function useReminderNavigation(): void {
   const dispatch = useAppDispatch();
   const { notifications } = useServices();
-  const isAppActive = useIsAppActive();
-
-  useEffect(() => {
-    if (isAppActive) void dispatch(syncReminders());
-  }, [dispatch, isAppActive]);
 
   useEffect(
     () =>
