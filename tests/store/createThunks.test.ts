@@ -123,7 +123,5 @@ describe('saveScannedCode', () => {
 });
 
 test('refuses an SSID that SQLite on iOS would truncate', async () => {
-  const newApp = await launchApp();
-
-  await expect(saveCode(newApp, { ...LOFT, ssid: '\0Loft' })).rejects.toThrow('U+0000');
+  await expect(saveCode(app, { ...LOFT, ssid: '\0Loft' })).rejects.toThrow('U+0000');
 });
