@@ -5,7 +5,7 @@ import { AppState } from 'react-native';
 import type { Unsubscribe } from '@/types/Services';
 
 /** Returns whether the app is in the foreground. */
-export function useIsAppActive(): boolean {
+function useIsAppActive(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }
 

@@ -1,15 +1,17 @@
 import { useEffect } from 'react';
+import { AppState } from 'react-native';
 
 import { syncReminders } from '@/store/thunks/reminderThunks';
 
 import { useAppDispatch } from './useAppStore';
-import { useIsAppActive } from './useIsActive';
 
-/** Reconciles the reminders each time the app enters the foreground. */
+/** Reconciles the reminders each time the app returns to the foreground. `loadApp` covers launch. */
 export function useReminderSync(): void {
   const dispatch = useAppDispatch();
-  const isAppActive = useIsAppActive();
   useEffect(() => {
-    if (isAppActive) void dispatch(syncReminders());
-  }, [dispatch, isAppActive]);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') void dispatch(syncReminders());
+    });
+    return () => subscription.remove();
+  }, [dispatch]);
 }

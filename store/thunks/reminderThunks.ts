@@ -60,11 +60,11 @@ async function reconcileNotifications(
   for (const id of scheduledById.keys()) {
     if (!plannedById.has(id)) await notifications.cancel(id);
   }
-  if (planned.length > 0) await updateChannelName(notifications);
-  for (const notification of planned) {
-    const isScheduled = shallowEqual(scheduledById.get(notification.id), notification);
-    if (!isScheduled) await notifications.schedule(notification);
-  }
+  const unscheduled = planned.filter(
+    (notification) => !shallowEqual(scheduledById.get(notification.id), notification),
+  );
+  if (unscheduled.length > 0) await updateChannelName(notifications);
+  for (const notification of unscheduled) await notifications.schedule(notification);
 }
 
 async function saveNotificationIds(
