@@ -62,7 +62,11 @@ export function createCrashReporter(options: CrashReporterOptions): CrashReporte
 
   function setEnabled(isEnabled: boolean): void {
     isRecordingEnabled = isEnabled;
-    if (!isEnabled) clear();
+    try {
+      if (!isEnabled) clear();
+    } catch {
+      // Rewriting the queue fails on a full disk. The next launch tries again.
+    }
   }
 
   return { record, flush, clear, setEnabled };

@@ -58,7 +58,7 @@ export interface CrashReporter {
   /** Sends the queue if there is a destination; unsent events stay queued. Never rejects. */
   flush(): Promise<void>;
   clear(): void;
-  /** While disabled, the queue is empty and `record` does nothing. */
+  /** While disabled, the queue is empty and `record` does nothing. Never throws. */
   setEnabled(isEnabled: boolean): void;
 }
 

@@ -12,10 +12,6 @@ export async function applySettings(
 ): Promise<void> {
   const settings = { ...getDefaultSettings(services.locale.getLanguageCodes()), ...overrides };
   dispatch(setSettings(settings));
-  try {
-    services.crashReporter.setEnabled(settings.crashReports);
-  } catch {
-    // Disabling rewrites the crash queue, which fails on a full disk. The next launch tries again.
-  }
+  services.crashReporter.setEnabled(settings.crashReports);
   if (i18n.language !== settings.language) await i18n.changeLanguage(settings.language);
 }

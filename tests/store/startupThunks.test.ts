@@ -54,9 +54,12 @@ describe('a launch', () => {
 
   test('succeeds while the queue of disabled crash reports cannot be emptied', async () => {
     await previousApp.dispatch(changeSetting('crashReports', false));
-    app.services.crashReporter.setEnabled = (isEnabled) => {
-      if (!isEnabled) throw new Error('disk is full');
-    };
+    Object.defineProperty(app.device, 'queuedCrashEvents', {
+      get: () => [],
+      set() {
+        throw new Error('disk is full');
+      },
+    });
 
     await app.dispatch(loadApp());
 
