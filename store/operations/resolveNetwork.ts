@@ -1,6 +1,6 @@
 import { buildSavedNetwork, hasSameSsidAndSecurity } from '@/domain/savedNetwork';
 import { toTimestamp } from '@/domain/timestamp';
-import { findRecordByPassword, type PasswordEntry } from '@/services/storage/passwordStore';
+import { findRecordByPassword } from '@/services/storage/passwordStore';
 import type { SavedNetwork } from '@/types/SavedNetwork';
 import type { WifiNetwork } from '@/types/WifiNetwork';
 
@@ -9,8 +9,7 @@ import type { TaskContext } from './queuedThunk';
 
 type ResolvedNetwork = {
   readonly network: SavedNetwork;
-  /** The network's password if the network is new; otherwise empty. */
-  readonly newPasswords: readonly PasswordEntry[];
+  readonly isNew: boolean;
 };
 
 /**
@@ -33,8 +32,8 @@ export async function resolveNetwork(
 
   if (match) {
     const network = { ...match, hidden: wifiNetwork.hidden, lastUsedAt: toTimestamp(nowMs) };
-    return { network, newPasswords: [] };
+    return { network, isNew: false };
   }
   const network = buildSavedNetwork(services.cryptography.createId(), wifiNetwork, nowMs);
-  return { network, newPasswords: [{ id: network.id, password: wifiNetwork.password }] };
+  return { network, isNew: true };
 }

@@ -92,20 +92,17 @@ function addCodes(
   onProgress?: ProgressListener,
 ): AppThunk {
   return createMutation(async (context) => {
-    const { network, newPasswords } = await resolveNetwork(
-      context,
-      wifiNetwork,
-      preferredNetworkId,
-    );
+    const { network, isNew } = await resolveNetwork(context, wifiNetwork, preferredNetworkId);
     const nowMs = context.services.clock.getNowMs();
     const addedCodes = identities.map((identity) =>
       buildCode({ ...identity, ...fields, network }, nowMs),
     );
-    const codePasswords = identities.map(({ id }) => ({ id, password: wifiNetwork.password }));
+    const newRecords = isNew ? [network, ...addedCodes] : addedCodes;
+    const passwords = newRecords.map(({ id }) => ({ id, password: wifiNetwork.password }));
     await commitWithPasswords(
       context,
       { savedNetworks: [network], addedCodes },
-      [...newPasswords, ...codePasswords],
+      passwords,
       onProgress,
     );
   });

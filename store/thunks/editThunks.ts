@@ -45,7 +45,7 @@ async function commitCredentialEdit(
   const { secureStore, clock } = context.services;
   const state = context.getState();
   const wifiNetwork = { ...credentials, hidden: edit.hidden };
-  const { network, newPasswords } = await resolveNetwork(context, wifiNetwork, code.networkId);
+  const { network, isNew } = await resolveNetwork(context, wifiNetwork, code.networkId);
   const unusedNetworkIds = findUnusedNetworkIds(selectCodes(state), [code.id]);
 
   const oldVersion: CodeVersion = {
@@ -53,7 +53,7 @@ async function commitCredentialEdit(
     rows: {
       savedNetworks: [selectRequiredNetwork(state, code.networkId)],
       updatedCodes: [code],
-      deletedNetworkIds: newPasswords.map(({ id }) => id),
+      deletedNetworkIds: isNew ? [network.id] : [],
     },
   };
   const newVersion: CodeVersion = {
