@@ -10,6 +10,7 @@ import { createFakeDevice } from '@/dev/fakes/fakeDevice';
 import { installRecords } from '@/dev/installRecords';
 
 import { NOW_MS } from './records';
+import { losePassword } from './store/faults';
 
 // expo-router's Reanimated mock breaks the bottom sheet.
 jest.dontMock('react-native-reanimated');
@@ -151,7 +152,7 @@ export function readExportedText() {
 }
 
 export function deleteStoredPassword(id) {
-  phone.device.secureItems.delete(`password.${id}`);
+  losePassword(phone.device, id);
 }
 
 export function failNextCall(service, methodName) {

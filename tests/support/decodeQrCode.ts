@@ -1,17 +1,14 @@
 import { Resvg } from '@resvg/resvg-js';
 import { screen } from '@testing-library/react-native';
-import { readFileSync } from 'node:fs';
 import { TextDecoder } from 'node:util';
 import Svg, { Path, Rect } from 'react-native-svg';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+
+import { readQrCodes } from './readQrCodes';
 
 // Expo's TextDecoder supports only UTF-8, and the decoder also needs UTF-16.
 Object.defineProperty(globalThis, 'TextDecoder', { value: TextDecoder });
-prepareZXingModule({
-  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
-});
 
-/** Rasterizes the one visible QR code and reads it with ZXing, which shares no code with the encoder. */
+/** Rasterizes the one visible QR code and returns its payload. */
 export async function decodeQrCode(element = screen.getByRole('img')) {
   const { viewBox } = element.findByType(Svg).props;
   const { fill } = element.findByType(Rect).props;
@@ -21,6 +18,6 @@ export async function decodeQrCode(element = screen.getByRole('img')) {
   const png = new Resvg(svg, { background: fill, font: { loadSystemFonts: false } })
     .render()
     .asPng();
-  const [result] = await readBarcodes(new Uint8Array(png), { formats: ['QRCode'] });
+  const [result] = await readQrCodes(png);
   return Buffer.from(result.bytes).toString('utf8');
 }

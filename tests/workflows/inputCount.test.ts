@@ -10,6 +10,7 @@ import {
   typeText,
 } from '@/tests/support/app';
 import { ACTIVE_PASS, PERMANENT_CODE } from '@/tests/support/records';
+import { getStoredPassword } from '@/tests/support/store/deviceState';
 
 // Each count starts at launch and includes the tap that focuses a text field.
 
@@ -52,7 +53,7 @@ test('a password change across 20 codes takes 7 taps', async () => {
   await typeText('New password', 'winter-sun-77');
   await tapControls('Update 20 codes', 'Done');
 
-  expect(codes.map(({ id }) => phone.device.secureItems.get(`password.${id}`))).toEqual(
+  expect(codes.map(({ id }) => getStoredPassword(phone.device, id))).toEqual(
     Array(20).fill('winter-sun-77'),
   );
   expect(phone.tapCount).toBeLessThanOrEqual(7);

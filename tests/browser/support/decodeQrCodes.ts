@@ -1,12 +1,6 @@
-import { readFileSync } from 'node:fs';
-import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
+import { readQrCodes } from '@/tests/support/readQrCodes';
 
-prepareZXingModule({
-  overrides: { wasmBinary: readFileSync(require.resolve('zxing-wasm/reader/zxing_reader.wasm')) },
-});
-
-/** Returns the payloads in a PNG or JPEG file. ZXing shares no code with the app's encoder. */
+/** Returns the payloads in a PNG or JPEG file. */
 export async function decodeQrCodes(image) {
-  const results = await readBarcodes(new Uint8Array(image), { formats: ['QRCode'] });
-  return results.map(({ text }) => text);
+  return (await readQrCodes(image)).map(({ text }) => text);
 }
